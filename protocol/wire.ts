@@ -1,4 +1,4 @@
-import type { Wire } from '@/protocol/transport.type';
+import type { CompanionTransport, Wire } from '@/protocol/transport.type';
 import { CLOSE_CODES } from '@/protocol/vocabulary';
 
 interface Carrier {
@@ -44,6 +44,68 @@ export function createWire(carrier: Carrier): {
           closeListener?.();
         }
       },
+    },
+  };
+}
+
+interface CarrierEvents {
+  opened(): void;
+  deliver(text: string): void;
+  end(): void;
+}
+
+/** A transport whose carrier is started by the first `connect`. */
+export function createTransport(
+  start: (events: CarrierEvents) => Carrier,
+): CompanionTransport {
+  let carrier: Carrier | undefined;
+  let state: 'new' | 'opening' | 'open' | 'ended' = 'new';
+  let opened: () => void;
+  let failed: (error: Error) => void;
+  const opening = new Promise<void>((resolve, reject) => {
+    opened = resolve;
+    failed = reject;
+  });
+  // Closing a transport that nobody waits for is no error.
+  opening.catch(() => {});
+
+  const { wire, deliver } = createWire({
+    send(text) {
+      if (state === 'open') {
+        carrier?.send(text);
+      }
+    },
+    close(code) {
+      state = 'ended';
+      failed(new Error('The connection ended before it opened'));
+      carrier?.close(code);
+    },
+  });
+
+  const events: CarrierEvents = {
+    deliver,
+    end: () => wire.close(),
+    opened() {
+      if (state === 'opening') {
+        state = 'open';
+        opened();
+      }
+    },
+  };
+
+  return {
+    ...wire,
+    connect() {
+      if (state === 'new') {
+        state = 'opening';
+        try {
+          carrier = start(events);
+        } catch {
+          // Reported after `connect` returns, like any other failure to open.
+          void Promise.resolve().then(events.end);
+        }
+      }
+      return opening;
     },
   };
 }
