@@ -7,6 +7,8 @@ import type { ClipKind } from '@/protocol/model.type';
 export interface ClipLibraryOptions {
   /** The companion's own folder, where the session's list is stored. */
   dataDir: string;
+  /** Where to look for ffmpeg: by default on `PATH` and where installers put it. */
+  programFolders?: string[];
 }
 
 export interface SaveRequest {
@@ -25,8 +27,9 @@ export interface ReplayWindow {
 export interface BufferFile {
   /**
    * Call once, after the last `cut` has been called: it waits for them to finish. The
-   * file is removed only if every cut was verified and `keep` is false. Resolves with
-   * its path if it remains and is not a clip yet, ready for `adopt`, and else with null.
+   * file is removed only if it was cut, every cut was verified and `keep` is false.
+   * Resolves with its path if it was kept or never cut, ready for `adopt`, and with null
+   * if it is gone, is a clip already or was reported as broken.
    */
   release(options: { keep: boolean }): Promise<string | null>;
 }

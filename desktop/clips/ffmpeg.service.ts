@@ -1,0 +1,133 @@
+import { accessSync, constants } from 'node:fs';
+import { access } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { attempt, compact, noop } from 'es-toolkit';
+import { execa } from 'execa';
+import { codeOf, refusal } from '@/desktop/clips/failure';
+import { createSignal } from '@/protocol/signal';
+
+const LOOK_AGAIN_MS = 2000;
+
+type Program = 'ffmpeg' | 'ffprobe';
+
+interface RunOptions {
+  signal?: AbortSignal;
+  cwd?: string;
+  /** Written to standard input once it is known. */
+  input?: Promise<string>;
+  /** For work that must leave the processor to the game. */
+  lowPriority?: boolean;
+  timeoutMs?: number;
+}
+
+/** An installer's change to `PATH` doesn't reach a program that is already running. */
+function usualFolders() {
+  const { PATH = '', LOCALAPPDATA, ProgramData } = process.env;
+  const installed =
+    process.platform === 'win32'
+      ? [
+          LOCALAPPDATA && path.join(LOCALAPPDATA, 'Microsoft/WinGet/Links'),
+          ProgramData && path.join(ProgramData, 'chocolatey/bin'),
+          path.join(os.homedir(), 'scoop/shims'),
+        ]
+      : ['/opt/homebrew/bin', '/usr/local/bin', '/opt/local/bin'];
+  return compact([...PATH.split(path.delimiter), ...installed]).filter(folder =>
+    path.isAbsolute(folder),
+  );
+}
+
+const programIn = (folder: string, program: Program) =>
+  path.join(folder, process.platform === 'win32' ? `${program}.exe` : program);
+
+/** With the prefix, no name can be taken for an option or another protocol. */
+const asFile = (file: string) => `file:${file}`;
+
+export const inputArguments = (file: string) => [
+  ...['-protocol_whitelist', 'file'],
+  ...['-i', asFile(file)],
+];
+
+/** The picture and every audio track, as an MP4 that replaces no file. */
+export const mp4Arguments = (file: string) => [
+  ...['-map', '0:v:0', '-map', '0:a?', '-map_chapters', '-1'],
+  ...['-f', 'mp4', '-n', asFile(file)],
+];
+
+export const inSeconds = (ms: number) => (ms / 1000).toFixed(3);
+
+export type Ffmpeg = ReturnType<typeof createFfmpeg>;
+
+/** Finds and runs ffmpeg, and the ffprobe beside it. */
+export function createFfmpeg(folders = usualFolders()) {
+  const installed = createSignal();
+  let lookedAt = performance.now();
+  let home = folders.find(folder => {
+    const [error] = attempt(() =>
+      accessSync(programIn(folder, 'ffmpeg'), constants.X_OK),
+    );
+    return !error;
+  });
+
+  async function lookAgain() {
+    // No second search starts while one is held up by a slow network folder.
+    lookedAt = Infinity;
+    const found = await Promise.all(
+      folders.map(folder =>
+        access(programIn(folder, 'ffmpeg'), constants.X_OK).then(
+          () => folder,
+          () => undefined,
+        ),
+      ),
+    );
+    lookedAt = performance.now();
+    const wasMissing = !home;
+    home = found.find(Boolean);
+    if (wasMissing && home) {
+      installed.emit();
+    }
+  }
+
+  function isPresent() {
+    if (!home && performance.now() - lookedAt > LOOK_AGAIN_MS) {
+      void lookAgain();
+    }
+    return home !== undefined;
+  }
+
+  /** Resolves with what the program wrote to standard output. */
+  async function run(program: Program, args: string[], options: RunOptions) {
+    options.signal?.throwIfAborted();
+    if (!home) {
+      throw refusal('ffmpeg-missing');
+    }
+    const child = execa(programIn(home, program), ['-v', 'error', ...args], {
+      cwd: options.cwd,
+      cancelSignal: options.signal,
+      timeout: options.timeoutMs,
+      killSignal: 'SIGKILL',
+      stdin: options.input ? 'pipe' : 'ignore',
+      encoding: 'buffer',
+      stripFinalNewline: false,
+    });
+    const { pid } = child;
+    if (options.lowPriority && pid) {
+      // Throws if the program has already ended.
+      attempt(() =>
+        os.setPriority(pid, os.constants.priority.PRIORITY_BELOW_NORMAL),
+      );
+    }
+    options.input?.then(text => child.stdin?.end(text), noop);
+
+    try {
+      return Buffer.from((await child).stdout);
+    } catch (error) {
+      if (program === 'ffmpeg' && codeOf(error) === 'ENOENT') {
+        await lookAgain();
+      }
+      throw home ? error : refusal('ffmpeg-missing');
+    }
+  }
+
+  return { isPresent, run, onInstalled: installed.subscribe };
+}
