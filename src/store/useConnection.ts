@@ -1,0 +1,202 @@
+import { create } from 'zustand';
+import { dialableEndpoints, movedEndpoints } from '@/src/libs/address-book';
+import { hasEndpoint } from '@/src/libs/endpoint';
+import { sendCommand } from '@/src/service/command.service';
+import { loadCredential } from '@/src/service/credential.service';
+import { dialPaired } from '@/src/service/dial.service';
+import { link } from '@/src/service/link.service';
+import { findComputer, useComputers } from '@/src/store/useComputers';
+import { useDiscovery } from '@/src/store/useDiscovery';
+import { useSettings } from '@/src/store/useSettings';
+import { offers } from '@/src/store/useStatus';
+import type { Credential } from '@/src/types/computer.type';
+import type { Dialer, LinkState, Route } from '@/src/types/link.type';
+import type { Endpoint } from '@/src/types/platform.type';
+
+export type Place = 'onboarding' | 'tabs';
+
+interface ConnectOptions {
+  /** Where the app stands until it is connected. */
+  place?: Place;
+  /** Addresses that the player typed, so there is no need to ask. */
+  typed?: Endpoint[];
+  /** A pairing just allowed. */
+  paired?: { credential: Credential; route?: Route };
+}
+
+interface ConnectionState {
+  /** False until what the phone has stored is read. */
+  ready: boolean;
+  place: Place;
+  connection: LinkState;
+  /** The paired computer in use or being tried. Null in demo mode. */
+  computerId: string | null;
+  computerName: string;
+  demo: boolean;
+  /** The token is missing or the computer turned the handshake down: offer "Pair again". */
+  needsPairing: boolean;
+  /** Where an unencrypted pairing's computer now claims to be. The player is asked once. */
+  newAddresses: Endpoint[];
+  connect(computerId: string | null, options?: ConnectOptions): Promise<void>;
+  /** Leaves the computer in use, for Discovery. */
+  chooseAnother(): void;
+  forget(computerId: string): Promise<void>;
+  answerNewAddress(trusted: boolean): void;
+  noteLink(connection: LinkState, endpoint?: Endpoint): void;
+  noteSighting(computerId: string): void;
+}
+
+const NO_COMPUTER = {
+  computerId: null,
+  computerName: '',
+  demo: false,
+  needsPairing: false,
+  newAddresses: [],
+};
+
+export const useConnection = create<ConnectionState>((set, get) => {
+  /** The player's answers about addresses, for as long as one computer is in use. */
+  let visit = { trusted: [] as Endpoint[], asked: [] as Endpoint[] };
+
+  const dialerFor =
+    (credential: Credential): Dialer =>
+    failed => {
+      const computer = findComputer(get().computerId);
+      const endpoints = computer
+        ? dialableEndpoints(
+            { ...computer, encrypted: credential.encrypted },
+            useDiscovery.getState().sightings,
+            visit.trusted,
+          )
+        : [];
+      const untried = endpoints.filter(
+        endpoint => !hasEndpoint(failed, endpoint),
+      );
+      return untried.length > 0 ? dialPaired(untried, credential) : undefined;
+    };
+
+  function leave(place: Place) {
+    visit = { trusted: [], asked: [] };
+    link.close();
+    set({ ...NO_COMPUTER, place });
+  }
+
+  /** Compares what is stored with what discovery shows. */
+  function review() {
+    const computer = findComputer(get().computerId);
+    const { sightings } = useDiscovery.getState();
+    if (!computer) {
+      return;
+    }
+    if (get().connection !== 'connected') {
+      return set({
+        newAddresses: movedEndpoints(computer, sightings, visit.asked),
+      });
+    }
+    // Only the record at the address that let us in may rename the computer.
+    const own = sightings.find(
+      ({ id, endpoints }) =>
+        id === computer.id && hasEndpoint(endpoints, computer),
+    );
+    if (own) {
+      useComputers
+        .getState()
+        .amend(computer.id, { name: own.name, desktopVersion: own.version });
+      set({ computerName: own.name });
+    }
+  }
+
+  return {
+    ...NO_COMPUTER,
+    ready: false,
+    place: 'onboarding',
+    connection: 'disconnected',
+
+    async connect(
+      computerId,
+      { place = 'onboarding', typed = [], paired } = {},
+    ) {
+      const computer = findComputer(computerId);
+      if (!computer) {
+        return leave('onboarding');
+      }
+      leave(place);
+      const thisVisit = (visit = { trusted: [...typed], asked: [...typed] });
+      useSettings.getState().update({ lastComputerId: computer.id });
+      set({ computerId, computerName: computer.name });
+
+      const credential =
+        paired?.credential ?? (await loadCredential(computer.id));
+      if (visit !== thisVisit) {
+        return;
+      }
+      if (!credential) {
+        return set({ needsPairing: true, place: 'onboarding' });
+      }
+      useComputers
+        .getState()
+        .amend(computerId, { encrypted: credential.encrypted });
+      link.open(dialerFor(credential), paired?.route);
+      review();
+    },
+
+    chooseAnother: () => leave('onboarding'),
+
+    forget(computerId) {
+      if (computerId === get().computerId) {
+        if (offers('pair.forget')) {
+          sendCommand('pair.forget', {});
+        }
+        leave('onboarding');
+      }
+      if (computerId === useSettings.getState().lastComputerId) {
+        useSettings.getState().update({ lastComputerId: null });
+      }
+      return useComputers.getState().remove(computerId);
+    },
+
+    answerNewAddress(trusted) {
+      const { newAddresses } = get();
+      visit.asked.push(...newAddresses);
+      set({ newAddresses: [] });
+      if (trusted) {
+        visit.trusted.unshift(...newAddresses);
+        link.tryNow();
+      }
+    },
+
+    noteLink(connection, endpoint) {
+      if (connection === 'connected') {
+        useComputers.getState().amend(get().computerId, {
+          ...endpoint,
+          lastConnectedAt: new Date().toISOString(),
+        });
+        set({
+          connection,
+          place: 'tabs',
+          needsPairing: false,
+          newAddresses: [],
+        });
+      } else {
+        set({ connection });
+      }
+      if (connection === 'connected' || connection === 'reconnecting') {
+        review();
+      }
+    },
+
+    noteSighting(computerId) {
+      if (
+        computerId === get().computerId &&
+        get().connection !== 'disconnected'
+      ) {
+        review();
+        link.tryNow();
+      }
+    },
+  };
+});
+
+/** Whether controls work. While it is false they are disabled, and the meters dimmed. */
+export const useIsLive = () =>
+  useConnection(state => state.connection === 'connected');
