@@ -13,7 +13,6 @@ import type { StateFeed } from '@/desktop/page-server/state-feed.service';
 import { Refusal } from '@/protocol/computer/refusal';
 
 const LARGEST_BODY_BYTES = 8 * 1024;
-const RECONNECT_MS = 1000;
 
 export function createPageApp(
   companion: Companion,
@@ -26,7 +25,7 @@ export function createPageApp(
   app.get('/api/events', context =>
     streamSSE(context, async stream => {
       const unwatch = feed.watch(data => {
-        void stream.writeSSE({ data, retry: RECONNECT_MS });
+        void stream.writeSSE({ data });
       });
       await finished(context.env.outgoing).catch(noop);
       unwatch();
