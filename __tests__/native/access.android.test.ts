@@ -1,0 +1,24 @@
+import { NativeModules } from 'react-native';
+import { discovery } from '@/src/service/native/discovery.service';
+
+const requestPermission = jest.fn();
+NativeModules.PermissionsAndroid = { requestPermission };
+
+test.each([
+  ['granted', true],
+  ['denied', false],
+  ['never_ask_again', false],
+])(
+  'asks where Android guards the local network: %s',
+  async (answer, allowed) => {
+    NativeModules.RNZeroconf.checkLocalNetworkAccess.mockResolvedValue(
+      'denied',
+    );
+    requestPermission.mockResolvedValue(answer);
+
+    await expect(discovery.requestAccess()).resolves.toBe(allowed);
+    expect(requestPermission.mock.calls).toEqual([
+      ['android.permission.ACCESS_LOCAL_NETWORK'],
+    ]);
+  },
+);
