@@ -1,8 +1,11 @@
 import { NativeModules } from 'react-native';
 import { discovery } from '@/src/service/native/discovery.service';
+import { withdrawAccess } from './support/zeroconf';
 
 const requestPermission = jest.fn();
 NativeModules.PermissionsAndroid = { requestPermission };
+
+beforeEach(withdrawAccess);
 
 test.each([
   ['granted', true],

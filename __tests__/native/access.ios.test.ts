@@ -1,8 +1,11 @@
 import { NativeModules } from 'react-native';
 import { discovery } from '@/src/service/native/discovery.service';
 import { moveApp, settle } from './support/phone';
+import { withdrawAccess } from './support/zeroconf';
 
 const check = NativeModules.RNZeroconf.checkLocalNetworkAccess;
+
+beforeEach(withdrawAccess);
 
 test('reports an earlier refusal', async () => {
   check.mockResolvedValue('denied');

@@ -1,6 +1,7 @@
 import { NativeModules, Platform } from 'react-native';
 import { discovery } from '@/src/service/native/discovery.service';
-import { emitScanEvent, moveApp, onIos } from './support/phone';
+import { moveApp, onIos } from './support/phone';
+import { denial, emitScanEvent, withdrawAccess } from './support/zeroconf';
 
 const { RNZeroconf } = NativeModules;
 const txt = { id: 'desk-1', name: 'Desk PC', ver: '2.2.0' };
@@ -19,9 +20,6 @@ const resolved = Platform.select({
 });
 const desk = { ...resolved, name: 'Desk PC', port: 47800, txt };
 
-const denial = onIos
-  ? { domain: 'DNSSD', code: -65570, message: 'Local Network access denied' }
-  : { domain: 'NsdManager', code: 7, message: 'permission denied' };
 const breakdown = onIos
   ? { domain: 'DNSSD', code: -65563, message: 'mDNSResponder is not running' }
   : { domain: 'NsdManager', code: 0, message: 'internal error' };
@@ -107,10 +105,22 @@ describe('a scan', () => {
   });
 });
 
-test.each(['granted', 'unknown'])(
-  'access that is %s is no denial',
-  async answer => {
-    RNZeroconf.checkLocalNetworkAccess.mockResolvedValueOnce(answer);
+describe('access', () => {
+  const check = RNZeroconf.checkLocalNetworkAccess;
+  beforeEach(withdrawAccess);
+
+  test('that cannot be told is no denial', async () => {
+    check.mockResolvedValueOnce('unknown');
     await expect(discovery.requestAccess()).resolves.toBe(true);
-  },
-);
+  });
+
+  test('is checked once, and again only after a scan is denied', async () => {
+    await expect(discovery.requestAccess()).resolves.toBe(true);
+    await expect(discovery.requestAccess()).resolves.toBe(true);
+    expect(check).toHaveBeenCalledTimes(1);
+
+    withdrawAccess();
+    await discovery.requestAccess();
+    expect(check).toHaveBeenCalledTimes(2);
+  });
+});

@@ -87,7 +87,9 @@ test('turns and resizes without restarting, edge to edge', () => {
 });
 
 test('sets the fragment factory before Android restores any screen', () => {
-  expect(activity).toMatch(/= RNScreensFragmentFactory\(\)\s+super\.onCreate/);
+  expect(activity).toMatch(
+    /fragmentFactory = RNScreensFragmentFactory\(\)\s+super\.onCreate/,
+  );
 });
 
 test('signs a release with the key from the environment and no other', () => {

@@ -94,9 +94,3 @@ Object.assign(NativeModules, {
     getRandomBase64: jest.fn(size => randomBytes(size).toString('base64')),
   },
 });
-
-/** Sends an event of the newest scan. */
-export function emitScanEvent(event, payload) {
-  const [scanId] = NativeModules.RNZeroconf.scan.mock.lastCall;
-  emit(`RNZeroconf${event}`, { ...payload, scanId });
-}

@@ -13,6 +13,10 @@ const DENIAL_CODES: Partial<Record<ZeroconfError['domain'], number>> = {
 
 const zeroconf = new Zeroconf();
 
+// iOS checks by advertising a service and waiting to see it, which would slow every
+// return to the foreground. So a grant stands until a scan is denied.
+let granted = false;
+
 /** Unlike a return to the foreground, this also fires when a system prompt closes. */
 function onActive(listener: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', state => {
@@ -33,15 +37,17 @@ const untilActive = () =>
 
 export const discovery: Discovery = {
   async requestAccess() {
-    if ((await zeroconf.checkLocalNetworkAccess(SERVICE)) !== 'denied') {
+    if (granted) {
       return true;
     }
-    if (AppState.currentState !== 'inactive') {
-      return false;
-    }
+    const access = await zeroconf.checkLocalNetworkAccess(SERVICE);
     // iOS also says "denied" while its prompt waits for an answer.
-    await untilActive();
-    return discovery.requestAccess();
+    if (access === 'denied' && AppState.currentState === 'inactive') {
+      await untilActive();
+      return discovery.requestAccess();
+    }
+    granted = access === 'granted';
+    return access !== 'denied';
   },
 
   scan(listener) {
@@ -62,6 +68,7 @@ export const discovery: Discovery = {
         // One computer that fails to resolve leaves the scan running.
         if (denied || !serviceName) {
           ended = true;
+          granted &&= !denied;
           listener({ type: denied ? 'denied' : 'failed' });
         }
       }),
