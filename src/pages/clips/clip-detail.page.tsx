@@ -1,0 +1,37 @@
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { ClipDetail } from '@/src/components/clips/clip-detail.component';
+import {
+  SaveRow,
+  useShownSaves,
+} from '@/src/components/clips/save-row.component';
+import { Screen } from '@/src/components/layout/screen.component';
+import { Glass } from '@/src/components/ui/glass';
+
+/** This page covers the list, so a trim's progress shows here too. */
+function LatestTrim() {
+  const save = useShownSaves().find(({ kind }) => kind === 'trim');
+  return (
+    save && (
+      <Glass>
+        <SaveRow save={save} />
+      </Glass>
+    )
+  );
+}
+
+export function ClipDetailPage({
+  route,
+}: StaticScreenProps<{ clipId: string }>) {
+  const { goBack } = useNavigation();
+  const { clipId } = route.params;
+  return (
+    <Screen title="Clip" onBack={goBack}>
+      <ClipDetail key={clipId} clipId={clipId} onGone={goBack}>
+        <LatestTrim />
+      </ClipDetail>
+    </Screen>
+  );
+}
