@@ -1,0 +1,90 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { AudioSource } from '@/protocol/model.type';
+import { LevelMeter } from '@/src/components/audio/level-meter.component';
+import { IconButton } from '@/src/components/ui/button';
+import { Glass } from '@/src/components/ui/glass';
+import { RowPicture } from '@/src/components/ui/list-row';
+import { Slider } from '@/src/components/ui/slider';
+import { Text } from '@/src/components/ui/text';
+import { sourceIcon } from '@/src/libs/source-icon';
+import { useIsLive } from '@/src/store/useConnection';
+import { useMixer } from '@/src/store/useMixer';
+import { useIsPending } from '@/src/store/usePending';
+import { useFeature } from '@/src/store/useStatus';
+
+const muteStyle = tva({
+  base: 'w-12 rounded-2xl',
+  variants: { muted: { true: 'bg-danger-soft', false: 'bg-well' } },
+});
+
+type MuteProps = Pick<AudioSource, 'id' | 'name' | 'muted'>;
+
+const MuteButton = memo(({ id, name, muted }: MuteProps) => {
+  const setMuted = useMixer(state => state.setMuted);
+  return (
+    <IconButton
+      label={`${muted ? 'Unmute' : 'Mute'} ${name}`}
+      icon={muted ? 'volume-off' : 'volume-high'}
+      iconSize={22}
+      tone={muted ? 'danger' : 'ink'}
+      isDisabled={!useIsLive()}
+      isPending={useIsPending(`mute:${id}`)}
+      onPress={() => setMuted(id, !muted)}
+      className={muteStyle({ muted })}
+    />
+  );
+});
+
+/** Takes the source's fields one by one, so that a change to another source leaves it alone. */
+export const SourceRow = memo((source: AudioSource) => {
+  const { id, name, muted, audible } = source;
+  const volume = useMixer(state => state.wanted.get(id)) ?? source.volume;
+  const setVolume = useMixer(state => state.setVolume);
+  const hasLevels = useFeature('audio.levels');
+  const isLive = useIsLive();
+  const change = (value: number) => setVolume(id, value);
+
+  return (
+    <Glass role="group" aria-label={name} className="mt-2.5">
+      <View className="gap-1 px-[18px] py-3">
+        <View className="flex-row items-center gap-3.5">
+          <RowPicture
+            icon={sourceIcon(source)}
+            tone={muted ? 'muted' : 'accentInk'}
+          />
+          <View className="flex-1 gap-1.5">
+            <Text variant="row" numberOfLines={2}>
+              {name}
+            </Text>
+            {hasLevels && <LevelMeter sourceId={id} />}
+          </View>
+          <MuteButton id={id} name={name} muted={muted} />
+        </View>
+        <View className="flex-row items-center gap-3.5">
+          <Slider
+            label={`${name} volume`}
+            value={volume}
+            isDisabled={!isLive}
+            onChange={change}
+            onCommit={change}
+            className="flex-1"
+          />
+          <Text
+            variant="label"
+            tone={muted ? 'danger' : 'muted'}
+            className="min-w-[3rem] text-center"
+          >
+            {muted ? 'Muted' : `${volume}%`}
+          </Text>
+        </View>
+        {audible && (
+          <Text variant="meta">
+            Also changes what you hear on the computer.
+          </Text>
+        )}
+      </View>
+    </Glass>
+  );
+});

@@ -1,0 +1,89 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import { View } from 'react-native';
+import { useDeckSizes } from '@/src/components/home/useDeckSizes';
+import { Glass } from '@/src/components/ui/glass';
+import { Icon, type IconName } from '@/src/components/ui/icon';
+import { Pressable, type PressableProps } from '@/src/components/ui/pressable';
+import { Spinner } from '@/src/components/ui/spinner';
+import { Text } from '@/src/components/ui/text';
+
+const TONES = {
+  on: { icon: 'accentInk', label: 'ink', value: 'accentInk' },
+  off: { icon: 'muted', label: 'ink', value: 'muted' },
+  picker: { icon: 'accentInk', label: 'ink', value: 'muted' },
+  silenced: { icon: 'danger', label: 'ink', value: 'danger' },
+  armed: { icon: 'danger', label: 'ink', value: 'muted' },
+  recording: { icon: 'onDark', label: 'onDark', value: 'onDark' },
+} as const;
+
+const faceStyle = tva({
+  base: 'grow items-center justify-center px-1 py-2.5 tablet:gap-0.5 tablet:py-4 short:py-1',
+  variants: {
+    look: {
+      on: '',
+      off: '',
+      picker: '',
+      armed: '',
+      silenced: 'bg-danger-soft',
+      recording: 'bg-danger-fill',
+    },
+  },
+});
+
+interface Props extends Omit<PressableProps, 'children' | 'className'> {
+  label: string;
+  /** How things stand, such as "On" or the name of a display. */
+  value: string;
+  icon: IconName;
+  look: keyof typeof TONES;
+}
+
+/** One key of Home's grid: three to a row, fewer when text is large. */
+export function DeckKey({ label, value, icon, look, ...props }: Props) {
+  const { keyIcon, short, textRoom } = useDeckSizes();
+  const tones = TONES[look];
+  const reading = (
+    <Text
+      variant="meta"
+      tone={tones.value}
+      numberOfLines={1}
+      className="max-w-full shrink px-1 tablet:text-base"
+    >
+      {value}
+    </Text>
+  );
+
+  return (
+    <Pressable
+      aria-label={label}
+      accessibilityHint={props.role === 'switch' ? undefined : value}
+      {...props}
+      className="min-w-[5rem] grow basis-[30%] rounded-3xl web:outline-offset-0"
+      style={textRoom(88)}
+    >
+      <Glass className="grow">
+        <View className={faceStyle({ look })}>
+          <View
+            className="max-w-full flex-row items-center px-1"
+            style={{ minHeight: keyIcon + 2 }}
+          >
+            {props.isPending ? (
+              <Spinner tone={tones.icon} />
+            ) : (
+              <Icon name={icon} size={keyIcon} tone={tones.icon} />
+            )}
+            {short && reading}
+          </View>
+          <Text
+            variant="label"
+            tone={tones.label}
+            className="max-w-full text-center tablet:text-xl"
+          >
+            {label}
+          </Text>
+          {!short && reading}
+        </View>
+      </Glass>
+    </Pressable>
+  );
+}
