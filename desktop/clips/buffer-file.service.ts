@@ -2,6 +2,7 @@ import { open, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { once } from 'es-toolkit';
 import PQueue from 'p-queue';
+import { refusal } from '@/desktop/clips/failure';
 import { datedStem } from '@/desktop/clips/file-names';
 import {
   inspectBuffer,
@@ -69,11 +70,12 @@ export async function claimBuffer(
       return catalog.announceSaved({ ...record, requestId: request.requestId });
     }
     const footage = await inspectBuffer(ffmpeg, source);
+    if (window.endOffsetMs >= footage.durationMs) {
+      throw refusal('moment-gone');
+    }
     const stem = datedStem(request.kind, at);
-    const canCut =
-      source !== original && window.endOffsetMs < footage.durationMs;
     const cut =
-      canCut &&
+      source !== original &&
       (await cutter.cut({ source, footage, window, stem }).catch(() => null));
     if (!cut) {
       return handOver(tap, footage);

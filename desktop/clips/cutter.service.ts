@@ -1,10 +1,11 @@
 import path from 'node:path';
-import { noop } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import {
   inSeconds,
   mp4Arguments,
-  type Ffmpeg,
-} from '@/desktop/clips/ffmpeg.service';
+  seekLeadMs,
+} from '@/desktop/clips/ffmpeg-arguments';
+import type { Ffmpeg } from '@/desktop/clips/ffmpeg.service';
 import { finishClip } from '@/desktop/clips/finish-clip';
 import type { Footage } from '@/desktop/clips/inspect';
 import type { ReplayWindow } from '@/desktop/clips/library.type';
@@ -12,20 +13,38 @@ import type { WorkingFiles } from '@/desktop/clips/working-files';
 
 const COPY_TIMEOUT_MS = 10 * 60_000;
 
-/** The concat demuxer reads its orders from standard input, so ffmpeg can start before they are known. */
-const COPY_ARGUMENTS = [
-  ...['-f', 'concat', '-safe', '0', '-auto_convert', '0'],
-  ...['-protocol_whitelist', 'pipe,file', '-i', 'pipe:0'],
-  // Frames from the keyframe up to the window keep negative times, which an edit list hides.
-  ...['-copyts', '-c', 'copy'],
-];
-
 interface CutOrder {
-  /** Must bear a working name, since it is written into ffmpeg's orders. */
+  /** Must bear a working name, since it is written into ffmpeg's script. */
   source: string;
   footage: Footage;
   window: ReplayWindow;
   stem: string;
+}
+
+/** The concat demuxer reads its script from standard input, so ffmpeg can start before that is known. */
+const copyArguments = (isHevc: boolean, leadMs: number) => [
+  ...['-f', 'concat', '-safe', '0', '-auto_convert', '0'],
+  ...['-protocol_whitelist', 'pipe,file', '-i', 'pipe:0'],
+  // Frames from the keyframe up to the window keep negative times, which an edit list hides.
+  ...['-copyts', '-output_ts_offset', inSeconds(-leadMs), '-c', 'copy'],
+  // Older versions ask for this before they put FLAC or Opus in an MP4.
+  ...['-strict', 'experimental'],
+  // Apple's players refuse HEVC under ffmpeg's default tag.
+  ...(isHevc ? ['-tag:v', 'hvc1'] : []),
+];
+
+function planCut({ source, footage, window }: CutOrder) {
+  const toMs = footage.durationMs - Math.max(0, window.endOffsetMs);
+  const fromMs = Math.max(0, toMs - window.seconds * 1000);
+  const leadMs = seekLeadMs(source, fromMs);
+  const inFile = (ms: number) => inSeconds(footage.startMs + ms);
+  const script = [
+    `file file:${path.basename(source)}\n`,
+    fromMs > leadMs ? `inpoint ${inFile(fromMs - leadMs)}\n` : '',
+    toMs < footage.durationMs ? `outpoint ${inFile(toMs)}\n` : '',
+  ].join('');
+  const args = copyArguments(footage.isHevc, leadMs);
+  return { args, script, expectedMs: toMs - fromMs };
 }
 
 export type Cutter = ReturnType<typeof createCutter>;
@@ -33,23 +52,23 @@ export type Cutter = ReturnType<typeof createCutter>;
 /** Stream-copies windows out of whole-buffer files. */
 export function createCutter(ffmpeg: Ffmpeg, workingFiles: WorkingFiles) {
   let standby: ReturnType<typeof startCopier> | undefined;
+  /** Those of the latest cut, and so most likely of the next. */
+  let likelyArguments = copyArguments(false, 0);
 
   function startCopier(folder: string) {
     const name = workingFiles.unfinishedName();
     const dismissal = new AbortController();
-    let instruct: (orders: string) => void = noop;
-    const done = ffmpeg.run(
-      'ffmpeg',
-      [...COPY_ARGUMENTS, ...mp4Arguments(name)],
-      {
-        cwd: folder,
-        signal: dismissal.signal,
-        timeoutMs: COPY_TIMEOUT_MS,
-        input: new Promise(resolve => (instruct = resolve)),
-      },
-    );
+    const args = likelyArguments;
+    let instruct: (script: string) => void = noop;
+    const done = ffmpeg.run('ffmpeg', [...args, ...mp4Arguments(name)], {
+      cwd: folder,
+      signal: dismissal.signal,
+      timeoutMs: COPY_TIMEOUT_MS,
+      input: new Promise(resolve => (instruct = resolve)),
+    });
     return {
       folder,
+      args,
       output: path.join(folder, name),
       instruct,
       done,
@@ -77,32 +96,23 @@ export function createCutter(ffmpeg: Ffmpeg, workingFiles: WorkingFiles) {
 
   function takeCopier(folder: string) {
     const copier = standby;
-    if (copier?.folder !== folder) {
+    if (copier?.folder !== folder || !isEqual(copier.args, likelyArguments)) {
       return startCopier(folder);
     }
     standby = undefined;
     return copier;
   }
 
-  async function cut({ source, footage, window, stem }: CutOrder) {
-    const toMs = footage.durationMs - Math.max(0, window.endOffsetMs);
-    const fromMs = Math.max(0, toMs - window.seconds * 1000);
-    const copier = takeCopier(path.dirname(source));
-    copier.instruct(
-      [
-        `file file:${path.basename(source)}`,
-        fromMs > 0 ? `inpoint ${inSeconds(footage.startMs + fromMs)}` : '',
-        toMs < footage.durationMs
-          ? `outpoint ${inSeconds(footage.startMs + toMs)}`
-          : '',
-        '',
-      ].join('\n'),
-    );
+  function cut(order: CutOrder) {
+    const { args, script, expectedMs } = planCut(order);
+    likelyArguments = args;
+    const copier = takeCopier(path.dirname(order.source));
+    copier.instruct(script);
     return finishClip({
       written: copier.done,
       unfinished: copier.output,
-      expectedMs: toMs - fromMs,
-      stem,
+      expectedMs,
+      stem: order.stem,
     });
   }
 

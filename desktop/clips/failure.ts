@@ -14,6 +14,8 @@ const REASONS = {
   'file-unplayable': "The file is damaged and can't be played.",
   'file-cut-short':
     'The save broke off before the end. What was written is still on your computer.',
+  'moment-gone':
+    'That moment had left the replay buffer before it could be saved.',
   'ffmpeg-missing': 'Install ffmpeg on your computer first.',
   'encoder-missing':
     "The ffmpeg on your computer can't encode H.264. Install a build with libx264.",

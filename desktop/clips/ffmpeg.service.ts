@@ -40,22 +40,6 @@ function usualFolders() {
 const programIn = (folder: string, program: Program) =>
   path.join(folder, process.platform === 'win32' ? `${program}.exe` : program);
 
-/** With the prefix, no name can be taken for an option or another protocol. */
-const asFile = (file: string) => `file:${file}`;
-
-export const inputArguments = (file: string) => [
-  ...['-protocol_whitelist', 'file'],
-  ...['-i', asFile(file)],
-];
-
-/** The picture and every audio track, as an MP4 that replaces no file. */
-export const mp4Arguments = (file: string) => [
-  ...['-map', '0:v:0', '-map', '0:a?', '-map_chapters', '-1'],
-  ...['-f', 'mp4', '-n', asFile(file)],
-];
-
-export const inSeconds = (ms: number) => (ms / 1000).toFixed(3);
-
 export type Ffmpeg = ReturnType<typeof createFfmpeg>;
 
 /** Finds and runs ffmpeg, and the ffprobe beside it. */

@@ -5,8 +5,10 @@ import { refusal } from '@/desktop/clips/failure';
 import {
   inputArguments,
   inSeconds,
-  type Ffmpeg,
-} from '@/desktop/clips/ffmpeg.service';
+  seekArguments,
+  seekLeadMs,
+} from '@/desktop/clips/ffmpeg-arguments';
+import type { Ffmpeg } from '@/desktop/clips/ffmpeg.service';
 import type { FileAccess } from '@/desktop/clips/file-access.service';
 import type { ClipRecord } from '@/desktop/clips/session.schema';
 import type { CaptureEngine } from '@/protocol/computer/engine.type';
@@ -20,13 +22,18 @@ const ENDING_MS = 500;
 function frameArguments(record: ClipRecord, atMs: number, width: number) {
   const wantedMs = clamp(atMs, 0, record.durationMs);
   const isEnding = wantedMs > record.durationMs - ENDING_MS;
-  const leadMs = isEnding ? Math.min(wantedMs, 2 * ENDING_MS) : 0;
-  const holdLastFrame = `tpad=stop_mode=clone:stop_duration=2,trim=start=${inSeconds(leadMs)},`;
+  const leadMs = Math.max(
+    seekLeadMs(record.file, wantedMs),
+    isEnding ? Math.min(wantedMs, 2 * ENDING_MS) : 0,
+  );
+  // The last frame is repeated, so that there is one to find after the lead.
+  const skipLead = `tpad=stop_mode=clone:stop_duration=2,trim=start=${inSeconds(leadMs)},`;
   // JPEG viewers assume BT.601, and footage is nearly always BT.709.
   const scale = `scale=min(iw\\,${Math.round(width)}):-2:out_color_matrix=bt601,format=yuvj420p`;
   return [
-    ...['-ss', inSeconds(wantedMs - leadMs), ...inputArguments(record.file)],
-    ...['-map', '0:v:0', '-vf', isEnding ? holdLastFrame + scale : scale],
+    ...seekArguments(wantedMs - leadMs),
+    ...inputArguments(record.file),
+    ...['-map', '0:v:0', '-vf', leadMs > 0 ? skipLead + scale : scale],
     ...['-frames:v', '1', '-q:v', '5', '-f', 'mjpeg', 'pipe:1'],
   ];
 }

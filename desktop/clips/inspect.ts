@@ -11,7 +11,8 @@ import {
   type InputVideoTrack,
 } from 'mediabunny';
 import { refusal } from '@/desktop/clips/failure';
-import { inputArguments, type Ffmpeg } from '@/desktop/clips/ffmpeg.service';
+import { inputArguments } from '@/desktop/clips/ffmpeg-arguments';
+import type { Ffmpeg } from '@/desktop/clips/ffmpeg.service';
 
 /** Tracks end on whole packets, and a stream copy on whole groups of reordered frames. */
 const TOLERANCE_MS = 500;
@@ -21,10 +22,12 @@ export interface Footage {
   /** The file's own timestamp for its beginning, which is 0 in all but a few formats. */
   startMs: number;
   durationMs: number;
+  isHevc: boolean;
 }
 
 interface ProbeReport {
   packets?: unknown[];
+  streams?: { codec_name?: string }[];
   format?: { start_time?: string; duration?: string };
 }
 
@@ -74,27 +77,44 @@ async function probe(ffmpeg: Ffmpeg, file: string): Promise<Footage> {
     'ffprobe',
     [
       ...['-select_streams', 'v:0', '-read_intervals', '%+#1', '-of', 'json'],
-      ...['-show_entries', 'packet=size:format=start_time,duration'],
+      ...[
+        '-show_entries',
+        'packet=size:stream=codec_name:format=start_time,duration',
+      ],
       ...inputArguments(file),
     ],
     { timeoutMs: PROBE_TIMEOUT_MS },
   );
-  const { packets, format } = JSON.parse(output.toString()) as ProbeReport;
+  const { packets, streams, format } = JSON.parse(
+    output.toString(),
+  ) as ProbeReport;
   const durationMs = inMs(Number(format?.duration));
   if (!packets?.length || !(durationMs > 0)) {
     throw refusal('file-unplayable');
   }
-  return { startMs: inMs(Number(format?.start_time ?? 0)), durationMs };
+  return {
+    startMs: inMs(Number(format?.start_time ?? 0)),
+    durationMs,
+    isHevc: streams?.[0]?.codec_name === 'hevc',
+  };
 }
 
-/** What a whole-buffer file says it holds. A writer that was interrupted never says. */
+/** What a whole-buffer file says it holds. Matroska says so only once it is complete. */
 export function inspectBuffer(ffmpeg: Ffmpeg, file: string): Promise<Footage> {
-  return withVideo(file, async input => {
-    const seconds = await input.getDurationFromMetadata();
-    if (!seconds) {
+  return withVideo(file, async (input, video) => {
+    const stated = await input.getDurationFromMetadata();
+    if (!stated && (await input.getFormat()) === MATROSKA) {
       throw refusal('file-cut-short');
     }
-    return { startMs: 0, durationMs: inMs(seconds) };
+    const durationMs = inMs(stated || (await input.computeDuration()));
+    if (durationMs === 0) {
+      throw refusal('file-empty');
+    }
+    return {
+      startMs: 0,
+      durationMs,
+      isHevc: (await video.getCodec()) === 'hevc',
+    };
   }).catch(error => {
     if (error instanceof UnsupportedInputFormatError && ffmpeg.isPresent()) {
       return probe(ffmpeg, file);
@@ -123,7 +143,9 @@ export const measure = (ffmpeg: Ffmpeg, file: string): Promise<number> =>
     () =>
       withVideo(file, async (input, video) => {
         const { toMs } = await pictureSpan(video);
-        return inMs((await input.getDurationFromMetadata()) ?? 0) || toMs;
+        const statedMs = inMs((await input.getDurationFromMetadata()) ?? 0);
+        const isTrue = statedMs > 0 && statedMs <= toMs + TOLERANCE_MS;
+        return isTrue ? statedMs : toMs;
       }),
   );
 

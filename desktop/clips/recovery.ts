@@ -43,8 +43,8 @@ export async function recover(parts: LibraryParts) {
     if (size === 0) {
       return discard(file);
     }
-    await listCutsSince(path.dirname(file), neighbours, mtimeMs).catch(noop);
     const named = await moveToFreeName(file, datedStem('recovered', mtime));
+    await listCutsSince(path.dirname(file), neighbours, mtimeMs).catch(noop);
     await list(named, 'extended');
   }
 

@@ -6,7 +6,9 @@ import {
   inputArguments,
   inSeconds,
   mp4Arguments,
-} from '@/desktop/clips/ffmpeg.service';
+  seekArguments,
+  seekLeadMs,
+} from '@/desktop/clips/ffmpeg-arguments';
 import { trimStem } from '@/desktop/clips/file-names';
 import { finishClip } from '@/desktop/clips/finish-clip';
 import type { LibraryParts } from '@/desktop/clips/parts.type';
@@ -18,11 +20,15 @@ type Trim = CommandMap['clip.trim'];
 
 /** Re-encodes, because a stream copy would keep the removed footage back to a keyframe. */
 function trimArguments(source: string, output: string, trim: Trim) {
-  const end = inSeconds(trim.endMs - trim.startMs);
+  const seekMs = trim.startMs - seekLeadMs(source, trim.startMs);
+  const start = inSeconds(trim.startMs - seekMs);
+  const end = inSeconds(trim.endMs - seekMs);
+  const kept = `start=${start}:end=${end}`;
   return [
-    ...['-ss', inSeconds(trim.startMs), ...inputArguments(source)],
-    ...['-vf', `trim=end=${end},setpts=PTS-STARTPTS`],
-    ...['-af', `atrim=end=${end}`],
+    ...seekArguments(seekMs),
+    ...inputArguments(source),
+    ...['-vf', `trim=${kept},setpts=PTS-STARTPTS`],
+    ...['-af', `atrim=${kept},asetpts=PTS-${start}/TB`],
     ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '18'],
     ...['-pix_fmt', 'yuv420p', '-c:a', 'aac', '-b:a', '192k'],
     ...['-movflags', '+faststart', ...mp4Arguments(output)],
