@@ -1,4 +1,4 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
-  plugins: [['module-resolver', { alias: { '@': __dirname } }]],
+  plugins: [['module-resolver', { cwd: __dirname, alias: { '@': '.' } }]],
 };

@@ -2,7 +2,7 @@ import ipaddr from 'ipaddr.js';
 
 const LOCAL_RANGES = ['private', 'uniqueLocal', 'linkLocal', 'loopback'];
 const LOCAL_NAME =
-  /^(?:localhost|(?:[a-z0-9](?:[a-z0-9_-]{0,61}[a-z0-9])?\.)+local\.?)$/i;
+  /^(?:localhost|(?:[a-z0-9](?:[a-z0-9-]{0,61}[a-z0-9])?\.)+local\.?)$/i;
 
 /** Whether a host is private, link-local, loopback or a `.local` name. */
 export function isLocalHost(host: string): boolean {
