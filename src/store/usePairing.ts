@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { dialableEndpoints } from '@/src/libs/address-book';
 import { storeCredential } from '@/src/service/credential.service';
+import { lookUp } from '@/src/service/lookup.service';
 import {
   requestPairing,
   type PairingFailure,
@@ -31,6 +32,9 @@ interface PairingState {
   /** Pairing is on screen while this is set. */
   attempt: PairingAttempt | null;
   start(candidate: Candidate): void;
+  lookUp: typeof lookUp;
+  /** Connects to the computer found at a typed address, pairing first if it must. */
+  openTyped(candidate: Candidate): void;
   /** Pairs anew with the computer in use. */
   pairAgain(): void;
   retry(): void;
@@ -123,6 +127,20 @@ export const usePairing = create<PairingState>((set, get) => {
           },
         }),
       };
+    },
+
+    lookUp,
+
+    openTyped(candidate) {
+      const { computerId, needsPairing, connect } = useConnection.getState();
+      if (
+        findComputer(candidate.id) &&
+        !(needsPairing && computerId === candidate.id)
+      ) {
+        void connect(candidate.id, { typed: candidate.endpoints });
+      } else {
+        get().start(candidate);
+      }
     },
 
     pairAgain() {
