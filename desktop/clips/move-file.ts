@@ -1,4 +1,4 @@
-import { rename, rm, stat, writeFile } from 'node:fs/promises';
+import { link, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { retry } from 'es-toolkit';
 import { codeOf } from '@/desktop/clips/failure';
@@ -35,10 +35,41 @@ async function reserve(name: string) {
   }
 }
 
-/**
- * Renames a file within its folder, adding " (2)", " (3)"… while the name is taken.
- * `rename` replaces its target, so the target is first created empty and exclusively.
- */
+/** Takes a name that we made away again if the move to it can't be completed. */
+const completeOrUndo = (lastStep: Promise<void>, target: string) =>
+  lastStep.catch(async error => {
+    await rm(target, { force: true });
+    throw error;
+  });
+
+/** Linux file systems flush a file that replaces another, which takes long with footage. */
+async function moveByLink(file: string, target: string) {
+  const isLinked =
+    process.platform === 'linux' &&
+    (await link(file, target).then(
+      () => true,
+      () => false,
+    ));
+  if (isLinked) {
+    await completeOrUndo(rm(file, { force: true }), target);
+  }
+  return isLinked;
+}
+
+/** `rename` replaces its target, so the target is first created empty and exclusively. */
+async function moveByReserving(file: string, target: string) {
+  if (await reserve(target)) {
+    await completeOrUndo(renamePatiently(file, target), target);
+    return true;
+  }
+  const isOwn = await isOwnName(file, target);
+  if (isOwn) {
+    await renamePatiently(file, target);
+  }
+  return isOwn;
+}
+
+/** Renames a file within its folder, adding " (2)", " (3)"… rather than replacing anything. */
 export async function moveToFreeName(
   file: string,
   stem: string,
@@ -47,17 +78,11 @@ export async function moveToFreeName(
   for (let number = 1; ; number += 1) {
     const suffix = number === 1 ? '' : ` (${number})`;
     const target = path.join(path.dirname(file), stem + suffix + extension);
-    const isReserved = await reserve(target);
-    if (isReserved || (await isOwnName(file, target))) {
-      try {
-        await renamePatiently(file, target);
-        return target;
-      } catch (error) {
-        if (isReserved) {
-          await rm(target, { force: true });
-        }
-        throw error;
-      }
+    if (
+      (await moveByLink(file, target)) ||
+      (await moveByReserving(file, target))
+    ) {
+      return target;
     }
   }
 }

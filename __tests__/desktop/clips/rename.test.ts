@@ -73,27 +73,35 @@ test('a trim of a trim does not pile up suffixes', () => {
   expect(trimStem('Ace (trimmed) (2)')).toBe('Ace (trimmed)');
 });
 
-test('a name that is taken gets a number, and keeps it', async () => {
-  writeFileSync(space.path('Ace.mkv'), 'not ours');
-  await rename('Ace');
-  await rename('Ace');
+describe.each(['linux', 'darwin'])('moving files as on %s', platform => {
+  const actual = process.platform;
+  const actAs = value =>
+    void Object.defineProperty(process, 'platform', { value });
+  beforeEach(() => actAs(platform));
+  afterEach(() => actAs(actual));
 
-  expect(space.names()).toEqual(['Ace (2).mkv', 'Ace.mkv']);
-  expect(readFileSync(space.path('Ace.mkv'), 'utf8')).toBe('not ours');
-});
+  test('a name that is taken gets a number, and keeps it', async () => {
+    writeFileSync(space.path('Ace.mkv'), 'not ours');
+    await rename('Ace');
+    await rename('Ace');
 
-test('clips renamed alike at the same moment keep a file each', async () => {
-  const ids = [id, await adopt('b.mkv'), await adopt('c.mkv')];
-  await Promise.all(ids.map(each => rename('Ace', each)));
+    expect(space.names()).toEqual(['Ace (2).mkv', 'Ace.mkv']);
+    expect(readFileSync(space.path('Ace.mkv'), 'utf8')).toBe('not ours');
+  });
 
-  expect(space.names()).toEqual(['Ace (2).mkv', 'Ace (3).mkv', 'Ace.mkv']);
-  expect(library.titles().sort()).toEqual(['Ace', 'Ace (2)', 'Ace (3)']);
-});
+  test('clips renamed alike at the same moment keep a file each', async () => {
+    const ids = [id, await adopt('b.mkv'), await adopt('c.mkv')];
+    await Promise.all(ids.map(each => rename('Ace', each)));
 
-test('renames of one clip apply in order', async () => {
-  await Promise.all([rename('One'), rename('Two'), rename('Three')]);
-  expect(space.names()).toEqual(['Three.mkv']);
-  expect(library.titles()).toEqual(['Three']);
+    expect(space.names()).toEqual(['Ace (2).mkv', 'Ace (3).mkv', 'Ace.mkv']);
+    expect(library.titles().sort()).toEqual(['Ace', 'Ace (2)', 'Ace (3)']);
+  });
+
+  test('renames of one clip apply in order', async () => {
+    await Promise.all([rename('One'), rename('Two'), rename('Three')]);
+    expect(space.names()).toEqual(['Three.mkv']);
+    expect(library.titles()).toEqual(['Three']);
+  });
 });
 
 describe('behind our back', () => {
