@@ -1,0 +1,106 @@
+import { delay, noop, once } from 'es-toolkit';
+import type { ObsConnection } from '@/desktop/obs/connection.service';
+import type { Outputs } from '@/desktop/obs/outputs.service';
+import { refusal } from '@/desktop/obs/problems';
+import { withoutTag } from '@/desktop/obs/save-tag';
+
+const PROGRESS_POLL_MS = 50;
+const OWN_SAVE_PATIENCE_MS = 10_000;
+const OTHER_SAVE_PATIENCE_MS = 2000;
+
+/** Has OBS write its whole buffer to a file. Call `write` for one save at a time. */
+export function createBufferWriter(obs: ObsConnection, outputs: Outputs) {
+  function runningBuffer() {
+    const { buffer } = outputs.facts();
+    if (!buffer) {
+      throw refusal('buffer-stopped');
+    }
+    return buffer;
+  }
+
+  /** This count moves only while a save is being written. */
+  async function writtenBytes() {
+    const { outputName } = runningBuffer();
+    return (await obs.call('GetOutputStatus', { outputName })).outputBytes;
+  }
+
+  async function setTag(tag: string) {
+    const { outputName, nameFormat } = runningBuffer();
+    await obs.call('SetOutputSettings', {
+      outputName,
+      outputSettings: { format: withoutTag(nameFormat) + tag },
+    });
+  }
+  // If this fails, OBS is gone or its buffer stopped, and either resets the format.
+  const restoreFormat = () => setTag('').catch(noop);
+
+  let bytesAtRest: Promise<number>;
+  let nextFile: Promise<string>;
+  let announce: (file: string) => void;
+  function noteRest() {
+    bytesAtRest = writtenBytes().catch(() => 0);
+    nextFile = new Promise(resolve => (announce = resolve));
+  }
+  noteRest();
+  obs.on('ReplayBufferSaved', ({ savedReplayPath }) => {
+    announce(savedReplayPath);
+    noteRest();
+  });
+  obs.on('ReplayBufferStateChanged', () => {
+    bytesAtRest = Promise.resolve(0);
+  });
+
+  /** Waits for as long as OBS keeps writing. OBS says nothing of a save that fails. */
+  async function follow(
+    file: Promise<string>,
+    { bytes = 0, patienceMs = OWN_SAVE_PATIENCE_MS, onProgress = noop },
+  ) {
+    let deadline = performance.now() + patienceMs;
+    while (performance.now() < deadline) {
+      const path = await Promise.race([file, delay(PROGRESS_POLL_MS)]);
+      if (path) {
+        return path;
+      }
+      const latest = await writtenBytes();
+      if (latest !== bytes) {
+        bytes = latest;
+        deadline = performance.now() + patienceMs;
+        onProgress();
+      }
+    }
+    return null;
+  }
+
+  /** OBS can crash when a save is queued behind another, such as a hotkey's. */
+  async function untilAtRest() {
+    const [file, atRest] = [nextFile, bytesAtRest];
+    await atRest;
+    const bytes = await writtenBytes();
+    if (bytes === (await atRest)) {
+      return bytes;
+    }
+    await follow(file, { bytes, patienceMs: OTHER_SAVE_PATIENCE_MS });
+    return writtenBytes();
+  }
+
+  /** `file` is the next that OBS announces. If it bears the tag, its footage ends at `endsAt`. */
+  async function write(tag: string) {
+    const bytes = await untilAtRest();
+    // The name is fixed by the first byte, and a hotkey pressed after that needs its own.
+    const onProgress = once(restoreFormat);
+    try {
+      await setTag(tag);
+      const [announced, endsAt] = [nextFile, performance.now()];
+      await obs.call('SaveReplayBuffer');
+      const file = await follow(announced, { bytes, onProgress });
+      if (!file) {
+        throw refusal('save-unfinished');
+      }
+      return { file, endsAt };
+    } finally {
+      await onProgress();
+    }
+  }
+
+  return { write, restoreFormat };
+}
