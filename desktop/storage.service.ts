@@ -1,4 +1,4 @@
-import { chmodSync, mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Conf from 'conf';
 import { attempt, isEqual, isPlainObject, omit } from 'es-toolkit';
@@ -46,8 +46,7 @@ export function openStore<Data extends object>(
   options: StoreOptions<Data>,
 ): Store<Data> {
   const { dataDir, name, version } = options;
-  mkdirSync(dataDir, { recursive: true });
-  chmodSync(dataDir, OWNER_ONLY_FOLDER);
+  mkdirSync(dataDir, { recursive: true, mode: OWNER_ONLY_FOLDER });
 
   let storedText: string | undefined;
   const file = new Conf({
@@ -76,12 +75,17 @@ export function openStore<Data extends object>(
     data = next;
   };
 
-  if (storedVersion !== version || !isEqual(fields, data)) {
-    if (storedText !== undefined) {
-      const copy = path.join(dataDir, `${name}.damaged-${Date.now()}.json`);
-      writeFileSync(copy, storedText, { mode: OWNER_ONLY_FILE });
-    }
+  const mend = (damagedText: string) => {
+    const copy = path.join(dataDir, `${name}.damaged-${Date.now()}.json`);
+    writeFileSync(copy, damagedText, { mode: OWNER_ONLY_FILE });
     write(data);
+  };
+
+  if (storedText === undefined) {
+    write(data);
+  } else if (storedVersion !== version || !isEqual(fields, data)) {
+    // On a full disk, what was salvaged still serves from memory.
+    attempt(mend.bind(null, storedText));
   }
 
   return {

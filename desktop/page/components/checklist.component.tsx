@@ -25,7 +25,7 @@ function ChecklistRow({
       <Row
         picture={
           <span role="img" aria-label={label}>
-            <IconTile {...mark} className="size-9 rounded-full" />
+            <IconTile {...mark} className="size-9 rounded-full *:stroke-[3]" />
           </span>
         }
         title={title}

@@ -71,8 +71,10 @@ export function PairedPhones({
           <p className="mt-1 text-balance break-words text-sm text-muted">
             {!settings.serverOn && 'Switch on the companion server. '}
             Open ClipPerch on your phone and tap{' '}
-            <bdi className="font-semibold text-ink">{settings.name}</bdi>. A
-            code to compare will appear here.
+            <bdi className="inline-block max-w-full font-semibold text-ink">
+              {settings.name}
+            </bdi>
+            . A code to compare will appear here.
           </p>
         </div>
       )}

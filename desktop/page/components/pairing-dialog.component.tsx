@@ -6,6 +6,9 @@ import { Notice } from '@/desktop/page/components/ui/notice';
 import { useAction } from '@/desktop/page/hooks/useAction';
 import type { PairingPrompt } from '@/protocol/computer/gate.type';
 
+/** The prompt can open over a game, under a pointer that is already clicking. */
+const STRAY_CLICK_MS = 600;
+
 function Countdown({ until }: { until: string }) {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
@@ -24,6 +27,11 @@ export function PairingDialog({ prompt }: { prompt: PairingPrompt }) {
   const { id, deviceName, code, expiresAt } = prompt;
   const { run, refusal } = useAction('answer');
   const decline = () => run({ id, allowed: false });
+  const [justOpened, setJustOpened] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustOpened(false), STRAY_CLICK_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Dialog
@@ -39,7 +47,12 @@ export function PairingDialog({ prompt }: { prompt: PairingPrompt }) {
           <Button variant="outline" onClick={decline}>
             Decline
           </Button>
-          <Button onClick={() => run({ id, allowed: true })}>Allow</Button>
+          <Button
+            disabled={justOpened}
+            onClick={() => run({ id, allowed: true })}
+          >
+            Allow
+          </Button>
         </>
       }
     >

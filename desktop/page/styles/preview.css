@@ -5,11 +5,16 @@
   --pane: color-mix(in srgb, var(--theme-from) 10%, #16181f);
   --from-glow: color-mix(in srgb, var(--theme-from) 70%, transparent);
   --to-glow: color-mix(in srgb, var(--theme-to) 60%, transparent);
-  --stars:
-    radial-gradient(circle at 20% 30%, #fff 0.6px, transparent 1.2px) 0 0 / 43px
-      37px,
-    radial-gradient(circle at 70% 60%, #fff9 0.5px, transparent 1px) 0 0 / 29px
-      53px;
+  --speck: #fff;
+  --bright: var(--speck) 0.6px, transparent 1.5px;
+  --faint: var(--speck), transparent 1px;
+  --specks:
+    radial-gradient(circle at 18% 14%, var(--bright)) 0 0 / 97px 131px,
+    radial-gradient(circle at 71% 33%, var(--bright)) 0 0 / 113px 89px,
+    radial-gradient(circle at 37% 62%, var(--bright)) 0 0 / 127px 103px,
+    radial-gradient(circle at 62% 11%, var(--faint)) 0 0 / 73px 79px,
+    radial-gradient(circle at 14% 69%, var(--faint)) 0 0 / 79px 67px,
+    radial-gradient(circle at 88% 81%, var(--faint)) 0 0 / 71px 97px;
   color: #f5f7fa;
 }
 
@@ -23,7 +28,7 @@
 
 [data-atmosphere='midnight'] {
   background:
-    var(--stars),
+    var(--specks),
     radial-gradient(120% 55% at 50% 110%, var(--to-glow), transparent),
     linear-gradient(var(--from-glow), transparent) var(--ground);
 }
@@ -46,18 +51,16 @@
 }
 
 [data-atmosphere='ember'] {
+  --speck: var(--theme-to);
   background:
-    radial-gradient(circle at 30% 70%, var(--theme-to) 0.8px, transparent 2px) 0
-      0 / 47px 41px,
-    radial-gradient(circle at 80% 30%, var(--to-glow) 0.6px, transparent 1.6px)
-      0 0 / 31px 59px,
+    var(--specks),
     radial-gradient(70% 40% at 50% 108%, var(--theme-to), transparent),
     linear-gradient(transparent 15%, var(--from-glow)) var(--ground);
 }
 
 [data-atmosphere='nebula'] {
   background:
-    var(--stars),
+    var(--specks),
     radial-gradient(65% 60% at 22% 28%, var(--from-glow), transparent),
     radial-gradient(60% 55% at 80% 74%, var(--to-glow), transparent)
       var(--ground);

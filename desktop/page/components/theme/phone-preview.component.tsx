@@ -15,7 +15,7 @@ export function PhonePreview({ theme, name }: { theme: Theme; name: string }) {
       >
         <div className="on-theme-accent truncate px-4 pb-2 pt-4">{name}</div>
         <div className="flex flex-1 flex-col gap-2.5 p-3">
-          <div className="pane grid place-items-center rounded-2xl py-3.5">
+          <div className="pane grid flex-1 place-items-center rounded-2xl">
             <span className="grid size-20 place-items-center rounded-full border-[7px] border-[var(--theme-accent)] text-lg font-bold">
               100%
             </span>
@@ -28,6 +28,12 @@ export function PhonePreview({ theme, name }: { theme: Theme; name: string }) {
             <div className="pane rounded-xl py-2">Extended</div>
             <div className="pane rounded-xl py-2">Record</div>
           </div>
+        </div>
+        <div className="pane grid grid-cols-4 !border-0 text-[8px] *:py-2">
+          <span className="on-theme-accent">Home</span>
+          <span>Audio</span>
+          <span>Clips</span>
+          <span>Settings</span>
         </div>
       </Backdrop>
     </div>
