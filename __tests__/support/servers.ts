@@ -4,6 +4,7 @@ import { WebSocket, WebSocketServer } from 'ws';
 import { afterTest } from '@/__tests__/support/cleanup';
 import { pairTestPhone } from '@/__tests__/support/test-phone';
 import { createSampleEngine } from '@/dev/demo/sample-engine';
+import { createSampleState } from '@/dev/demo/sample-state';
 import { createGate } from '@/protocol/computer/gate.service';
 import { createCaptureHost } from '@/protocol/computer/host.service';
 import { DEFAULT_THEME } from '@/protocol/vocabulary';
@@ -47,7 +48,7 @@ export async function startGate({
   store = { phones: [] },
   ...options
 } = {}) {
-  const engine = createSampleEngine({ heldSec: 600 });
+  const engine = createSampleEngine({ state: createSampleState(600) });
   const carriedOut = [];
   const commands = Object.fromEntries(
     Object.entries(engine.commands).map(([type, run]) => [

@@ -6,7 +6,7 @@ import { isDialableHost } from '@/src/libs/endpoint';
 import { portSchema } from '@/src/schema/announcement.schema';
 import type { Endpoint } from '@/src/types/platform.type';
 
-const HOST_AND_PORT = /^(?:\[(.+)\]|([^:\s]+))(?:[:\s]\s*(\S*))?$/;
+const HOST_AND_PORT = /^(?:\[(.+)\]|([^:\s]+))(?:[:\s]([^:\s]*))?$/;
 const INTERNET_NAME = /^([a-z0-9-]+\.)+(?!local$)[a-z]{2,}$/;
 
 // Routers print 192.168.001.020. Read as written, the zeros would make it octal.
