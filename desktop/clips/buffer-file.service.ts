@@ -42,7 +42,7 @@ export async function claimBuffer(
   original: string,
 ): Promise<ClaimedBuffer> {
   const { dir, name, ext } = path.parse(original);
-  session.rememberFolder(dir);
+  await session.rememberFolder(dir);
   const source = await moveToFreeName(
     original,
     workingFiles.bufferStem(),
@@ -80,7 +80,7 @@ export async function claimBuffer(
     if (!cut) {
       return handOver(tap, footage);
     }
-    cuts.push(await catalog.add(request, cut.file, cut.durationMs));
+    cuts.push(await catalog.addAtOnce(request, cut.file, cut.durationMs));
   }
 
   /** A power cut must not find the cuts in a cache and their source deleted. */
@@ -99,7 +99,7 @@ export async function claimBuffer(
       return null;
     }
     const isWanted = keep || taps === 0;
-    session.flush();
+    await session.flush();
     const isSpent =
       !isWanted &&
       (entry.size === 0 || (cuts.length === taps && (await areCutsSafe())));

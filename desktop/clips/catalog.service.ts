@@ -44,6 +44,7 @@ export function createCatalog(session: Session) {
   function announceSaved(record: ClipRecord) {
     const payload = { requestId: record.requestId, clip: toClip(record) };
     events.emit({ type: 'clip.saved', payload });
+    return record;
   }
 
   function remove(...ids: string[]) {
@@ -64,6 +65,26 @@ export function createCatalog(session: Session) {
     remove(...former.map(record => record.id));
   }
 
+  async function insert(
+    request: SaveRequest,
+    file: string,
+    durationMs: number,
+  ) {
+    const { size, mtimeMs } = await stat(file);
+    const record: ClipRecord = {
+      ...request,
+      id: randomUUID(),
+      file,
+      durationMs,
+      sizeBytes: size,
+      modifiedMs: mtimeMs,
+      savedAt: new Date().toISOString(),
+    };
+    displace(record);
+    setRecords([record, ...session.records()]);
+    return record;
+  }
+
   return {
     subscribe: events.subscribe,
     records: session.records,
@@ -76,23 +97,16 @@ export function createCatalog(session: Session) {
     announceFailed: (request: SaveRequest, reason: string) =>
       events.emit({ type: 'clip.failed', payload: { ...request, reason } }),
 
-    /** Lists and announces a file that has been verified. */
-    async add(request: SaveRequest, file: string, durationMs: number) {
-      const { size, mtimeMs } = await stat(file);
-      const record: ClipRecord = {
-        ...request,
-        id: randomUUID(),
-        file,
-        durationMs,
-        sizeBytes: size,
-        modifiedMs: mtimeMs,
-        savedAt: new Date().toISOString(),
-      };
-      displace(record);
-      setRecords([record, ...session.records()]);
-      announceSaved(record);
-      return record;
+    /** Lists a verified file, and announces it once the list is stored. */
+    async add(...clip: Parameters<typeof insert>) {
+      const record = await insert(...clip);
+      await session.flush();
+      return announceSaved(find(record.id) ?? record);
     },
+
+    /** The same without the wait, for a cut: recovery finds those by itself. */
+    addAtOnce: (...clip: Parameters<typeof insert>) =>
+      insert(...clip).then(announceSaved),
 
     setFile(id: string, file: string) {
       const before = find(id);

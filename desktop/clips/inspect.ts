@@ -47,7 +47,7 @@ async function withVideo<Result>(
   try {
     const [video] = await input.getVideoTracks();
     if (!video) {
-      throw refusal('file-unplayable');
+      throw refusal('file-empty');
     }
     return await read(input, video);
   } finally {

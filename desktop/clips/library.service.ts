@@ -44,7 +44,7 @@ export function createClipLibrary(options: ClipLibraryOptions): ClipLibrary {
     async close() {
       await Promise.all([recovered, saves.close(), access.close()]);
       await trimmer.idle();
-      session.flush();
+      await session.flush();
     },
   };
 }

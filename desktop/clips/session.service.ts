@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { attempt, uniq } from 'es-toolkit';
+import { noop, uniq } from 'es-toolkit';
+import PQueue from 'p-queue';
 import {
   sessionSchema,
   type ClipRecord,
@@ -29,16 +30,18 @@ export function openSession(dataDir: string) {
   });
   let state = store.read();
   let stored = state;
+  const writes = new PQueue({ concurrency: 1 });
 
-  /** A list that can't be stored must not fail a save: the next change tries again. */
-  function flush() {
-    if (stored !== state) {
-      attempt(() => {
-        store.update(state);
-        stored = state;
-      });
+  async function write() {
+    const latest = state;
+    if (stored !== latest) {
+      await store.update(latest);
+      stored = latest;
     }
   }
+
+  /** A list that can't be stored must not fail a save: the next change tries again. */
+  const flush = () => writes.add(write).catch(noop);
 
   function change(fields: Partial<StoredSession>) {
     state = { ...state, ...fields };
@@ -62,11 +65,11 @@ export function openSession(dataDir: string) {
       change({ clips, changedAtMs: Date.now() }),
     folders: () => state.folders,
     /** Call before making a working file in `folder`, so that a kill can't strand it. */
-    rememberFolder(folder: string) {
+    async rememberFolder(folder: string) {
       if (state.folders[0] !== folder) {
         const folders = uniq([folder, ...state.folders]);
         change({ folders: folders.slice(0, REMEMBERED_FOLDERS) });
-        flush();
+        await flush();
       }
     },
     flush,

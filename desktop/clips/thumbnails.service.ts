@@ -23,7 +23,7 @@ export function keepThumbnails(
       return;
     }
     isRunning = true;
-    // The save is announced and stored before a program is started for its picture.
+    // The save is announced before a program is started for its picture.
     await setImmediate();
     for (let record = next(); record && ffmpeg.isPresent(); record = next()) {
       const [frame] = await frames({

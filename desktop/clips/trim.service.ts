@@ -42,10 +42,10 @@ export function createTrimmer(parts: LibraryParts) {
   const accepted = new Set<Trim>();
 
   const encode = (trim: Trim) =>
-    access.read(trim.id, ({ file }, signal) => {
+    access.read(trim.id, async ({ file }, signal) => {
       const { dir, name } = path.parse(file);
       const unfinished = path.join(dir, workingFiles.unfinishedName());
-      session.rememberFolder(dir);
+      await session.rememberFolder(dir);
       return finishClip({
         written: ffmpeg.run('ffmpeg', trimArguments(file, unfinished, trim), {
           signal,

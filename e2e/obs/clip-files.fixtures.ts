@@ -57,7 +57,6 @@ export async function outcomeOf(library, requestId) {
 }
 
 export const test = base.extend({
-  /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern. */
   masters: [
     async ({}, provide) => {
       const folder = createWorkspace();
@@ -71,7 +70,6 @@ export const test = base.extend({
     await provide(space);
     await space.remove();
   },
-  /* eslint-enable no-empty-pattern */
   library: ({ space }, provide) => provide(space.open()),
   /** Puts numbered footage in the videos folder, encoding each recipe only once. */
   film: ({ masters, space }, provide) =>

@@ -75,8 +75,9 @@ test('a trim of a trim does not pile up suffixes', () => {
 
 describe.each(['linux', 'darwin'])('moving files as on %s', platform => {
   const actual = process.platform;
-  const actAs = value =>
-    void Object.defineProperty(process, 'platform', { value });
+  function actAs(value) {
+    Object.defineProperty(process, 'platform', { value });
+  }
   beforeEach(() => actAs(platform));
   afterEach(() => actAs(actual));
 

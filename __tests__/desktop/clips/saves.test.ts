@@ -84,11 +84,7 @@ describe.each(['adopt', 'replay'])('%s fails', save => {
     ['missing', () => {}, /moved or deleted/],
     ['empty', file => writeFileSync(file, ''), /empty/],
     ['not a video', file => writeFileSync(file, 'x'.repeat(999)), /damaged/],
-    [
-      'without frames',
-      file => writeVideo(file, { seconds: 0 }),
-      /empty|damaged/,
-    ],
+    ['without frames', file => writeVideo(file, { seconds: 0 }), /empty/],
   ])('on a file that is %s', async (_, write, reason) => {
     await write(space.path('a.mp4'));
     expect((await library[save](space.path('a.mp4'))).reason).toMatch(reason);
