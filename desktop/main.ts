@@ -50,7 +50,7 @@ async function main() {
 
   // npm passes Ctrl+C on as well, so one press can arrive twice.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    // conf's file writer hooks signals to kill the process again, at once on Windows.
+    // `atomically` hooks signals to kill the process again, at once on Windows.
     process.removeAllListeners(signal).on(signal, () => {
       setTimeout(
         fail,

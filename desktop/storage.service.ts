@@ -1,12 +1,12 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import Conf from 'conf';
+import { writeFile, writeFileSync } from 'atomically';
 import { attempt, isEqual, isPlainObject, omit } from 'es-toolkit';
 import type Joi from 'joi';
 import { Refusal } from '@/protocol/computer/refusal';
 
-const OWNER_ONLY_FILE = 0o600;
-const OWNER_ONLY_FOLDER = 0o700;
+const OWNER_ONLY_FILE = { mode: 0o600 };
+const OWNER_ONLY_FOLDER = { mode: 0o700, recursive: true };
 
 interface StoreOptions<Data> {
   dataDir: string;
@@ -23,6 +23,14 @@ export interface Store<Data> {
   read(): Data;
   /** Durable by the time it returns. If it throws, nothing has changed. */
   update(change: Partial<Data>): void;
+  /** Never holds up `status` behind a busy disk. A store uses this or `update`, not both. */
+  updateInBackground(change: Partial<Data>): Promise<void>;
+}
+
+function parseObject(text: string): Record<string, unknown> {
+  // trim() also takes off the byte order mark that Notepad may add.
+  const [, parsed] = attempt(() => JSON.parse(text.trim()) as unknown);
+  return isPlainObject(parsed) ? parsed : {};
 }
 
 /** A bad list entry is dropped alone, and any other bad field takes its default. */
@@ -46,53 +54,46 @@ export function openStore<Data extends object>(
   options: StoreOptions<Data>,
 ): Store<Data> {
   const { dataDir, name, version } = options;
-  mkdirSync(dataDir, { recursive: true, mode: OWNER_ONLY_FOLDER });
+  mkdirSync(dataDir, OWNER_ONLY_FOLDER);
 
-  let storedText: string | undefined;
-  const file = new Conf({
-    cwd: dataDir,
-    configName: name,
-    configFileMode: OWNER_ONLY_FILE,
-    deserialize(text) {
-      storedText = text;
-      // trim() also takes off the byte order mark that Notepad may add.
-      const [, parsed] = attempt(() => JSON.parse(text.trim()) as unknown);
-      return isPlainObject(parsed) ? parsed : {};
-    },
-  });
+  const file = path.join(dataDir, `${name}.json`);
+  const isNew = !existsSync(file);
+  const storedText = isNew ? '' : readFileSync(file, 'utf8');
 
-  const { version: storedVersion, ...fields } = file.store;
+  const { version: storedVersion, ...fields } = parseObject(storedText);
   if (typeof storedVersion === 'number' && storedVersion > version) {
     throw new Refusal(
       'newer-format',
-      `${file.path} was written by a newer ClipPerch. Update ClipPerch to go on using it.`,
+      `${file} was written by a newer ClipPerch. Update ClipPerch to go on using it.`,
     );
   }
 
   let data = salvage(fields, options);
-  const write = (next: Data) => {
-    file.store = { version, ...next };
+  const textOf = (next: Data) => JSON.stringify({ version, ...next }, null, 2);
+  function update(change: Partial<Data>) {
+    const next = { ...data, ...change };
+    writeFileSync(file, textOf(next), OWNER_ONLY_FILE);
     data = next;
-  };
+  }
 
-  const mend = (damagedText: string) => {
-    const copy = path.join(dataDir, `${name}.damaged-${Date.now()}.json`);
-    writeFileSync(copy, damagedText, { mode: OWNER_ONLY_FILE });
-    write(data);
-  };
-
-  if (storedText === undefined) {
-    write(data);
+  if (isNew) {
+    update(data);
   } else if (storedVersion !== version || !isEqual(fields, data)) {
     // On a full disk, what was salvaged still serves from memory.
-    attempt(mend.bind(null, storedText));
+    attempt(() => {
+      const copy = path.join(dataDir, `${name}.damaged-${Date.now()}.json`);
+      writeFileSync(copy, storedText, OWNER_ONLY_FILE);
+      update(data);
+    });
   }
 
   return {
-    isNew: storedText === undefined,
+    isNew,
     read: () => data,
-    update(change) {
-      write({ ...data, ...change });
+    update,
+    async updateInBackground(change) {
+      data = { ...data, ...change };
+      await writeFile(file, textOf(data), OWNER_ONLY_FILE);
     },
   };
 }

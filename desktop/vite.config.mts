@@ -28,8 +28,8 @@ export default defineConfig({
   },
   environments: {
     ssr: {
-      // Bundled, it is a few functions. Loaded whole, it is hundreds of modules.
-      resolve: { noExternal: ['es-toolkit'] },
+      // Little of these is used, and loading them whole costs memory.
+      resolve: { noExternal: ['es-toolkit', 'mediabunny'] },
       build: {
         target: 'node20',
         outDir: output,

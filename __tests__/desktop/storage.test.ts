@@ -46,6 +46,19 @@ test('a change is on disk, with its format version, when update returns', () => 
   expect(open().read()).toEqual({ label: 'top', sizes: [] });
 });
 
+test('background changes land in order, for the owner only', async () => {
+  const store = open();
+
+  await Promise.all(
+    [{ label: 'first', sizes: [1] }, { label: 'last' }].map(
+      store.updateInBackground,
+    ),
+  );
+
+  expect(open().read()).toEqual({ label: 'last', sizes: [1] });
+  expect(permissionsOf(file)).toBe('600');
+});
+
 test('opening a sound file writes nothing, even one that Notepad saved', () => {
   const text = '\uFEFF{"version":2,"label":"top","sizes":[1]}\r\n';
   fs.writeFileSync(file, text);

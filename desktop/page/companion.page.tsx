@@ -29,11 +29,9 @@ export function CompanionPage() {
               <div className="space-y-7">
                 <ThisComputer {...state} />
                 <PairedPhones {...state} />
-              </div>
-              <div className="space-y-7">
-                <Checklist items={state.checklist} />
                 <ReplayLengths settings={state.settings} />
               </div>
+              <Checklist items={state.checklist} />
             </div>
             <ThemeEditor theme={state.theme} name={state.settings.name} />
             <p className="text-center text-sm text-muted">

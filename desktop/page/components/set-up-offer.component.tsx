@@ -30,8 +30,8 @@ export function SetUpOffer({
             Get OBS ready for replays
           </h2>
           <p className="mt-1 max-w-2xl text-muted">
-            One click switches on its replay buffer, with the length and memory
-            to keep the last{' '}
+            One click sets up its replay buffer, with the length and memory to
+            keep the last{' '}
             {keptMinutes === 1 ? 'minute' : `${keptMinutes} minutes`} of play.
             OBS's settings stay as they are until then.
           </p>
