@@ -1,8 +1,9 @@
-import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NewAddressDialog } from '@/src/components/computers/new-address-dialog.component';
 import { DeckDimmer } from '@/src/components/home/deck-dimmer.component';
 import { OnboardingNavigator } from '@/src/navigations/OnboardingNavigator';
 import { RemoteNavigator } from '@/src/navigations/RemoteNavigator';
+import { OverlayProvider } from '@/src/providers/overlay.provider';
 import { useConnection } from '@/src/store/useConnection';
 
 // One atmosphere lies behind all screens.
@@ -18,6 +19,7 @@ export function RootNavigator() {
       <DeckDimmer>
         <OverlayProvider>
           {place === 'tabs' ? <RemoteNavigator /> : <OnboardingNavigator />}
+          <NewAddressDialog />
         </OverlayProvider>
       </DeckDimmer>
     </NavigationContainer>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/src/components/ui/button';
+import { Fill } from '@/src/components/ui/fill';
 import { Text } from '@/src/components/ui/text';
 
 export interface HeaderProps {
@@ -16,9 +17,9 @@ export interface HeaderProps {
 export function Header({ title, onBack, left, right }: HeaderProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View
+    <Fill
       role="banner"
-      className="bg-accent"
+      color="accent"
       style={{
         paddingTop: insets.top,
         paddingLeft: insets.left,
@@ -49,6 +50,6 @@ export function Header({ title, onBack, left, right }: HeaderProps) {
         </Text>
         <View className="w-11 items-center">{right}</View>
       </View>
-    </View>
+    </Fill>
   );
 }

@@ -1,13 +1,19 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Fill } from '@/src/components/ui/fill';
 import { Icon, type IconName } from '@/src/components/ui/icon';
 import { Pressable } from '@/src/components/ui/pressable';
 import { Text } from '@/src/components/ui/text';
 
 const cellStyle = tva({
-  base: 'flex-1 items-center justify-center rounded-2xl py-1 deck:flex-row deck:gap-2 tablet:min-h-[50px]',
-  variants: { isActive: { true: 'bg-accent' } },
+  base: 'flex-1 items-center justify-center rounded-2xl border py-[3px] deck:flex-row deck:gap-2 tablet:min-h-[50px]',
+  variants: {
+    isActive: {
+      true: 'border-accent-edge bg-accent',
+      false: 'border-transparent',
+    },
+  },
 });
 
 interface Tab {
@@ -20,15 +26,16 @@ interface Tab {
 export function TabBar({ tabs }: { tabs: Tab[] }) {
   const insets = useSafeAreaInsets();
   return (
-    <View
+    <Fill
       role="navigation"
-      className="border-t border-line bg-surface"
+      color="surface"
       style={{
         paddingBottom: insets.bottom,
         paddingLeft: insets.left,
         paddingRight: insets.right,
       }}
     >
+      <View className="absolute inset-x-0 top-0 h-px bg-line" />
       <View
         role="tablist"
         className="w-full max-w-[720px] flex-row gap-1 self-center px-2 py-1 short:py-0.5"
@@ -59,6 +66,6 @@ export function TabBar({ tabs }: { tabs: Tab[] }) {
           );
         })}
       </View>
-    </View>
+    </Fill>
   );
 }

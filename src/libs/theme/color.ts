@@ -8,11 +8,17 @@ function toLinear(channel: number): number {
   return share <= 0.04045 ? share / 12.92 : ((share + 0.055) / 1.055) ** 2.4;
 }
 
+const weighing =
+  (red: number, green: number, blue: number) => (color: string) => {
+    const { r, g, b } = colord(color).rgba;
+    return red * toLinear(r) + green * toLinear(g) + blue * toLinear(b);
+  };
+
 /** WCAG relative luminance. colord's own is rounded, which would blur the label rule. */
-export function luminance(color: string): number {
-  const { r, g, b } = colord(color).rgba;
-  return 0.2126 * toLinear(r) + 0.7152 * toLinear(g) + 0.0722 * toLinear(b);
-}
+export const luminance = weighing(0.2126, 0.7152, 0.0722);
+
+/** The most it can be on Skia's browser canvas, which reads colours as Display P3. */
+export const wideGamutLuminance = weighing(0.261, 0.746, 0.08);
 
 export function contrast(first: string, second: string): number {
   const ratio = (luminance(first) + 0.05) / (luminance(second) + 0.05);
@@ -30,6 +36,11 @@ export function mix(base: string, over: string, opacity: number): string {
 
 export const withAlpha = (color: string, alpha: number): string =>
   colord(color).alpha(alpha).toHex();
+
+export function pastel(color: string): string {
+  const { h, s, v } = colord(color).toHsv();
+  return colord({ h, s: Math.min(s, 24), v: Math.max(v, 90) }).toHex();
+}
 
 /** The first of a run of shades, from 0 to 1, that passes. The last one must. */
 function firstPassing(
@@ -50,10 +61,14 @@ function firstPassing(
 }
 
 /** The same hue, darkened just until its luminance is at most `ceiling`. */
-export const darkenTo = (color: string, ceiling: number): string =>
+export const darkenTo = (
+  color: string,
+  ceiling: number,
+  measure = luminance,
+): string =>
   firstPassing(
     amount => mix(color, BLACK, amount),
-    shade => luminance(shade) <= ceiling,
+    shade => measure(shade) <= ceiling,
   );
 
 /** The same hue, lightened just until its luminance is at least `floor`. */

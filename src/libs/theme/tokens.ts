@@ -10,6 +10,7 @@ export const COLOR_NAMES = [
   'muted',
   'accent',
   'onAccent',
+  'accentEdge',
   'accentInk',
   'accentSoft',
   'danger',
@@ -24,6 +25,8 @@ export const COLOR_NAMES = [
   'scrim',
   'onDark',
 ] as const;
+
+export const CROSS_FADE_MS = 350;
 
 export const BREAKPOINTS = {
   /** Every phone on its side and every tablet is at least this wide. */

@@ -16,7 +16,7 @@ const buttonStyle = tva({
   variants: {
     action: { primary: '', danger: '' },
     variant: {
-      solid: 'bg-accent',
+      solid: 'border border-accent-edge bg-accent',
       soft: 'bg-accent-soft',
       outline: 'border border-outline',
       link: '',
@@ -24,7 +24,11 @@ const buttonStyle = tva({
     size: { md: 'min-h-[50px] px-4', sm: 'px-3' },
   },
   compoundVariants: [
-    { action: 'danger', variant: 'solid', class: 'bg-danger-fill' },
+    {
+      action: 'danger',
+      variant: 'solid',
+      class: 'border-danger-fill bg-danger-fill',
+    },
     { action: 'danger', variant: 'soft', class: 'bg-danger-soft' },
     { action: 'danger', variant: 'outline', class: 'border-danger' },
   ],

@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/src/components/ui/button';
-import { Modal, type ModalProps } from '@/src/components/ui/modal';
+import { Modal, ModalTitle, type ModalProps } from '@/src/components/ui/modal';
 import { Text } from '@/src/components/ui/text';
 
 export function Dialog({ children, ...modal }: ModalProps) {
@@ -12,9 +12,7 @@ export function Dialog({ children, ...modal }: ModalProps) {
         className="rounded-3xl border border-line bg-surface"
         contentContainerClassName="gap-4 p-5"
       >
-        <Text role="heading" aria-level={2} variant="section">
-          {modal.title}
-        </Text>
+        <ModalTitle>{modal.title}</ModalTitle>
         {children}
       </ScrollView>
     </Modal>

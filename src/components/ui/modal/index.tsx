@@ -7,14 +7,17 @@ import {
   ScrollView,
   StyleSheet,
   View,
+  type TextProps,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '@/src/components/ui/text';
 import {
   AnimatePresence,
   Motion,
   createMotionAnimatedComponent,
 } from '@/src/libs/motion';
+import { useCoverScreens } from '@/src/providers/overlay.provider';
 import { usePalette } from '@/src/providers/theme.provider';
 
 const Parts = createModal({
@@ -34,21 +37,10 @@ const rootStyle = tva({
 });
 
 const styles = StyleSheet.create({
-  bottom: {
-    width: '100%',
-    maxWidth: 560,
-    flexShrink: 1,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-  center: {
-    width: '90%',
-    maxWidth: 420,
-    flexShrink: 1,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    marginBottom: 12,
-  },
+  // A browser focuses the panel as it opens, which needs no ring.
+  panel: { flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  bottom: { width: '100%', maxWidth: 560 },
+  center: { width: '90%', maxWidth: 420, marginBottom: 12 },
   // While it fades out, a second tap reaches the screen and not a stale button.
   leaving: { pointerEvents: 'none' },
 });
@@ -63,6 +55,10 @@ const SPRING = {
   damping: 34,
   overshootClamping: true,
 } as const;
+
+export function ModalTitle(props: TextProps) {
+  return <Text role="heading" aria-level={2} variant="section" {...props} />;
+}
 
 export interface ModalProps extends PropsWithChildren {
   isOpen: boolean;
@@ -84,6 +80,7 @@ export function Modal({
   const { scrim } = usePalette();
   const { top } = useSafeAreaInsets();
   const away = useReducedMotion() ? FADED : AWAY[placement];
+  useCoverScreens(isOpen);
 
   return (
     <Parts
@@ -109,7 +106,7 @@ export function Modal({
         animate={SHOWN}
         exit={away}
         transition={{ default: SPRING, opacity: FADE }}
-        style={[styles[placement], { marginTop: top + 12 }]}
+        style={[styles.panel, styles[placement], { marginTop: top + 12 }]}
       >
         {children}
       </Parts.Content>

@@ -12,7 +12,7 @@ const trackStyle = tva({
   base: 'h-8 w-[52px] items-start rounded-full border-2',
   variants: {
     isOn: {
-      true: 'border-accent bg-accent',
+      true: 'border-accent-edge bg-accent',
       false: 'border-outline bg-well',
     },
   },

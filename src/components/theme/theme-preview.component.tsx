@@ -1,0 +1,46 @@
+import { Canvas } from '@shopify/react-native-skia';
+import { capitalize } from 'es-toolkit';
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { Theme } from '@/protocol/model.type';
+import { Atmosphere } from '@/src/components/theme/atmosphere.component';
+import { Glass } from '@/src/components/ui/glass';
+import { Text } from '@/src/components/ui/text';
+import type { Size } from '@/src/types/scene.type';
+
+/** The active theme in small: its atmosphere, glass, accent and label colour. */
+export function ThemePreview({ theme }: { theme: Theme }) {
+  const [size, setSize] = useState<Size>();
+  return (
+    <View
+      accessible
+      testID="theme-preview"
+      className="min-h-40 items-start overflow-hidden rounded-3xl bg-page p-3 short:min-h-0"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width, height: layout.height })
+      }
+    >
+      {!!size?.width && (
+        <View aria-hidden className="absolute left-0 top-0">
+          <Canvas colorSpace="srgb" style={size}>
+            <Atmosphere theme={theme} {...size} scale={0.7} />
+          </Canvas>
+        </View>
+      )}
+      <Glass className="max-w-full flex-row items-center gap-3 rounded-2xl py-2 pl-2 pr-4">
+        <View
+          aria-hidden
+          className="min-h-11 min-w-11 items-center justify-center rounded-xl border border-accent-edge bg-accent px-1"
+        >
+          <Text variant="row" tone="onAccent">
+            Aa
+          </Text>
+        </View>
+        <View className="shrink">
+          <Text variant="row">{capitalize(theme.atmosphere)}</Text>
+          <Text variant="secondary">{`${capitalize(theme.glassStyle)} glass`}</Text>
+        </View>
+      </Glass>
+    </View>
+  );
+}
