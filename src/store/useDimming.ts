@@ -22,6 +22,7 @@ interface DimmingState {
   noteTouch(fingers: number): void;
   /** False for the press of a touch that woke the screen. */
   admitPress(): boolean;
+  /** A moment can't wait, so the replay buttons work on a dimmed screen too. */
   admitReplayPress(): true;
 }
 

@@ -6,48 +6,61 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { Line, Svg } from 'react-native-svg';
 import { TIMINGS } from '@/protocol/limits';
 import { levelOf } from '@/src/libs/meters';
+import { usePalette } from '@/src/providers/theme.provider';
 import { useMixer } from '@/src/store/useMixer';
 
+const HEIGHT = 8;
 const GLIDE = { duration: TIMINGS.levelsIntervalMs, easing: Easing.linear };
+const LAMPS = {
+  x2: '100%',
+  y1: HEIGHT / 2,
+  y2: HEIGHT / 2,
+  strokeWidth: HEIGHT,
+  strokeDasharray: '3 2',
+};
 
-/**
- * A mixer's scale, turning at -18 dB and -6 dB, under a cover that the level slides away.
- * Levels go straight to Reanimated: React renders none of them.
- */
+const styles = StyleSheet.create({ window: { overflow: 'hidden' } });
+
+/** A row of lamps. Levels go straight to Reanimated: React renders none of them. */
 export const LevelMeter = memo(({ sourceId }: { sourceId: string }) => {
-  const level = useSharedValue(0);
+  const palette = usePalette();
+  const unlitPercent = useSharedValue(100);
 
   useEffect(() => {
     let shown = 0;
     return useMixer.subscribe(({ peaks }) => {
-      const next = levelOf(peaks[sourceId]);
-      if (next !== shown) {
-        shown = next;
-        level.set(withTiming(next, GLIDE));
+      const level = levelOf(peaks[sourceId]);
+      if (level !== shown) {
+        shown = level;
+        unlitPercent.set(withTiming(100 - level * 100, GLIDE));
       }
     });
-  }, [level, sourceId]);
+  }, [unlitPercent, sourceId]);
 
-  const uncover = useAnimatedStyle(() => ({
-    transform: [{ translateX: `${level.get() * 100}%` }],
+  // A window slides left and the lit lamps slide back, so they stand still and need no layout.
+  const slideWindow = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${-unlitPercent.get()}%` }],
+  }));
+  const holdLamps = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${unlitPercent.get()}%` }],
   }));
 
   return (
-    <View
-      aria-hidden
-      testID="level-meter"
-      className="h-1.5 flex-row overflow-hidden rounded-full"
-    >
-      <View className="w-[70%] bg-success" />
-      <View className="w-[20%] bg-warning" />
-      <View className="w-[10%] bg-danger" />
+    <View aria-hidden testID="level-meter" className="overflow-hidden">
+      <Svg width="100%" height={HEIGHT}>
+        <Line {...LAMPS} stroke={palette.track} />
+      </Svg>
       <Animated.View
-        testID="level-cover"
-        style={[StyleSheet.absoluteFill, uncover]}
+        style={[StyleSheet.absoluteFill, styles.window, slideWindow]}
       >
-        <View className="flex-1 bg-line" />
+        <Animated.View style={holdLamps}>
+          <Svg width="100%" height={HEIGHT}>
+            <Line {...LAMPS} stroke={palette.success} />
+          </Svg>
+        </Animated.View>
       </Animated.View>
     </View>
   );

@@ -1,9 +1,10 @@
+import { View } from 'react-native';
 import {
   useMasterSwitch,
   type Master,
 } from '@/src/components/audio/useMasterSwitch';
 import { Glass } from '@/src/components/ui/glass';
-import { Divider, RowPicture } from '@/src/components/ui/list-row';
+import { RowPicture } from '@/src/components/ui/list-row';
 import { SwitchRow } from '@/src/components/ui/switch';
 
 function MasterRow({ master }: { master: Master }) {
@@ -16,15 +17,16 @@ function MasterRow({ master }: { master: Master }) {
       picture={<RowPicture icon={icon} tone={isOn ? 'accentInk' : 'danger'} />}
       value={isOn}
       onChange={setOn}
+      className="deck:flex-1"
     />
   );
 }
 
 export function MasterRows() {
   return (
-    <Glass>
+    <Glass className="deck:flex-row">
       <MasterRow master="mic" />
-      <Divider />
+      <View className="mx-[18px] h-px bg-ink/10 deck:mx-0 deck:h-12 deck:w-px deck:self-center" />
       <MasterRow master="system" />
     </Glass>
   );

@@ -18,7 +18,7 @@ const keyOf = (line: Line) =>
 
 const renderLine = ({ item }: ListRenderItemInfo<Line>) =>
   typeof item === 'string' ? (
-    <Text role="heading" aria-level={2} variant="section" className="mt-5 px-1">
+    <Text role="heading" aria-level={2} variant="section" className="mt-4 px-1">
       {item}
     </Text>
   ) : (

@@ -5,6 +5,7 @@ import type { AudioSource } from '@/protocol/model.type';
 import { LevelMeter } from '@/src/components/audio/level-meter.component';
 import { IconButton } from '@/src/components/ui/button';
 import { Glass } from '@/src/components/ui/glass';
+import { Icon } from '@/src/components/ui/icon';
 import { RowPicture } from '@/src/components/ui/list-row';
 import { Slider } from '@/src/components/ui/slider';
 import { Text } from '@/src/components/ui/text';
@@ -15,7 +16,7 @@ import { useIsPending } from '@/src/store/usePending';
 import { useFeature } from '@/src/store/useStatus';
 
 const muteStyle = tva({
-  base: 'w-12 rounded-2xl',
+  base: 'rounded-2xl',
   variants: { muted: { true: 'bg-danger-soft', false: 'bg-well' } },
 });
 
@@ -48,43 +49,46 @@ export const SourceRow = memo((source: AudioSource) => {
 
   return (
     <Glass role="group" aria-label={name} className="mt-2.5">
-      <View className="gap-1 px-[18px] py-3">
-        <View className="flex-row items-center gap-3.5">
-          <RowPicture
-            icon={sourceIcon(source)}
-            tone={muted ? 'muted' : 'accentInk'}
-          />
-          <View className="flex-1 gap-1.5">
-            <Text variant="row" numberOfLines={2}>
-              {name}
-            </Text>
+      <View className="flex-row items-center gap-3 px-[18px]">
+        <RowPicture
+          icon={sourceIcon(source)}
+          tone={muted ? 'muted' : 'accentInk'}
+        />
+        <View className="flex-1 pt-3 deck:flex-row deck:items-center deck:gap-5 deck:pb-3">
+          <View className="gap-1.5 deck:flex-1">
+            <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
+              <Text variant="row" numberOfLines={2} className="max-w-full">
+                {name}
+              </Text>
+              <Text
+                variant="label"
+                tone={muted ? 'danger' : 'muted'}
+                className="min-w-[2.75rem] grow text-right"
+              >
+                {muted ? 'Muted' : `${volume}%`}
+              </Text>
+            </View>
             {hasLevels && <LevelMeter sourceId={id} />}
           </View>
-          <MuteButton id={id} name={name} muted={muted} />
-        </View>
-        <View className="flex-row items-center gap-3.5">
           <Slider
             label={`${name} volume`}
             value={volume}
             isDisabled={!isLive}
             onChange={change}
             onCommit={change}
-            className="flex-1"
+            className="deck:flex-1"
           />
-          <Text
-            variant="label"
-            tone={muted ? 'danger' : 'muted'}
-            className="min-w-[3rem] text-center"
-          >
-            {muted ? 'Muted' : `${volume}%`}
+        </View>
+        <MuteButton id={id} name={name} muted={muted} />
+      </View>
+      {audible && (
+        <View className="flex-row items-center gap-1.5 px-[18px] pb-3">
+          <Icon name="headphones" size={14} tone="muted" />
+          <Text variant="meta" className="flex-1">
+            Also changes what you hear on the computer
           </Text>
         </View>
-        {audible && (
-          <Text variant="meta">
-            Also changes what you hear on the computer.
-          </Text>
-        )}
-      </View>
+      )}
     </Glass>
   );
 });

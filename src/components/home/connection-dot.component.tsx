@@ -4,11 +4,11 @@ import { Icon } from '@/src/components/ui/icon';
 import { useIsLive } from '@/src/store/useConnection';
 
 const dotStyle = tva({
-  base: 'items-center justify-center rounded-full bg-surface',
-  variants: { isLive: { true: 'h-4 w-4', false: 'h-6 w-6' } },
+  base: 'h-6 w-6 items-center justify-center rounded-full',
+  variants: { isLive: { true: 'bg-on-accent/20', false: 'bg-warning-soft' } },
 });
 
-/** A dot while connected, a broken link otherwise. Its rim sets it off from any accent. */
+/** A lit dot while connected, a broken link otherwise. */
 export function ConnectionDot() {
   const isLive = useIsLive();
   return (
@@ -19,7 +19,7 @@ export function ConnectionDot() {
       className={dotStyle({ isLive })}
     >
       {isLive ? (
-        <View className="h-2.5 w-2.5 rounded-full bg-success" />
+        <View className="h-3 w-3 rounded-full bg-on-accent" />
       ) : (
         <Icon name="link-variant-off" size={16} tone="warning" />
       )}

@@ -17,8 +17,9 @@ const TONES = {
 } as const;
 
 const faceStyle = tva({
-  base: 'grow items-center justify-center px-1 py-2.5 tablet:gap-0.5 tablet:py-4 short:py-1',
+  base: 'grow items-center justify-center px-0.5 py-2.5 tablet:py-3 short:py-0.5',
   variants: {
+    inline: { true: 'flex-row gap-3 px-4' },
     look: {
       on: '',
       off: '',
@@ -28,6 +29,16 @@ const faceStyle = tva({
       recording: 'bg-danger-fill',
     },
   },
+});
+
+const captionStyle = tva({
+  base: 'max-w-full',
+  variants: { inline: { true: 'flex-1 items-start', false: 'items-center' } },
+});
+
+const labelStyle = tva({
+  base: 'max-w-full text-center tablet:text-xl',
+  variants: { narrow: { true: 'text-xs' } },
 });
 
 interface Props extends Omit<PressableProps, 'children' | 'className'> {
@@ -40,14 +51,15 @@ interface Props extends Omit<PressableProps, 'children' | 'className'> {
 
 /** One key of Home's grid: three to a row, fewer when text is large. */
 export function DeckKey({ label, value, icon, look, ...props }: Props) {
-  const { keyIcon, short, textRoom } = useDeckSizes();
+  const { keyIcon, room, short, narrow, textRoom } = useDeckSizes();
+  const inline = room === 'uprightTablet';
   const tones = TONES[look];
   const reading = (
     <Text
       variant="meta"
       tone={tones.value}
       numberOfLines={1}
-      className="max-w-full shrink px-1 tablet:text-base"
+      className="max-w-full shrink tablet:text-base"
     >
       {value}
     </Text>
@@ -59,12 +71,12 @@ export function DeckKey({ label, value, icon, look, ...props }: Props) {
       accessibilityHint={props.role === 'switch' ? undefined : value}
       {...props}
       className="min-w-[5rem] grow basis-[30%] rounded-3xl web:outline-offset-0"
-      style={textRoom(88)}
+      style={textRoom(narrow ? 80 : 88)}
     >
       <Glass className="grow">
-        <View className={faceStyle({ look })}>
+        <View className={faceStyle({ look, inline })}>
           <View
-            className="max-w-full flex-row items-center px-1"
+            className="max-w-full flex-row items-center gap-1 px-1"
             style={{ minHeight: keyIcon + 2 }}
           >
             {props.isPending ? (
@@ -74,14 +86,16 @@ export function DeckKey({ label, value, icon, look, ...props }: Props) {
             )}
             {short && reading}
           </View>
-          <Text
-            variant="label"
-            tone={tones.label}
-            className="max-w-full text-center tablet:text-xl"
-          >
-            {label}
-          </Text>
-          {!short && reading}
+          <View className={captionStyle({ inline })}>
+            <Text
+              variant="label"
+              tone={tones.label}
+              className={labelStyle({ narrow })}
+            >
+              {label}
+            </Text>
+            {!short && reading}
+          </View>
         </View>
       </Glass>
     </Pressable>

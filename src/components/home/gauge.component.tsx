@@ -5,12 +5,12 @@ import { useDeckSizes } from '@/src/components/home/useDeckSizes';
 import { Text } from '@/src/components/ui/text';
 
 const gaugeStyle = tva({
-  base: 'min-w-[7rem] basis-0 items-center gap-2',
-  variants: { roomy: { true: 'grow', false: 'flex-row' } },
+  base: 'min-w-[7rem] basis-0 items-center gap-2 tablet:grow',
+  variants: { stacked: { true: '', false: 'flex-row tablet:gap-4' } },
 });
 
 const captionStyle = tva({
-  variants: { roomy: { true: 'items-center', false: 'flex-1' } },
+  variants: { stacked: { true: 'items-center', false: 'flex-1' } },
 });
 
 interface Props extends RingProps {
@@ -30,7 +30,8 @@ export function Gauge({
   className,
   ...ring
 }: Props) {
-  const { ring: size, roomy, textRoom } = useDeckSizes();
+  const { ring: size, room, textRoom } = useDeckSizes();
+  const stacked = room === 'wideTablet';
   const scale = limit > 0 ? `/ ${limit} ${unit}` : unit;
 
   return (
@@ -42,7 +43,7 @@ export function Gauge({
       aria-valuemax={100}
       aria-valuenow={ring.percent}
       aria-valuetext={`${amount} ${scale}, ${ring.percent}%`}
-      className={gaugeStyle({ roomy, class: roomy ? undefined : className })}
+      className={gaugeStyle({ stacked, class: className })}
       style={textRoom(112)}
     >
       <View className="items-center justify-center">
@@ -55,7 +56,7 @@ export function Gauge({
           {`${ring.percent}%`}
         </Text>
       </View>
-      <View className={captionStyle({ roomy })}>
+      <View className={captionStyle({ stacked })}>
         <Text variant="meta" className="font-semibold tablet:text-base">
           {label}
         </Text>

@@ -115,7 +115,7 @@ interface Props {
 
 export function Keys({ onChooseDisplay, onChooseProfile }: Props) {
   return (
-    <View className="flex-row flex-wrap content-stretch gap-2.5 wide:grow tablet:gap-4 short:gap-2">
+    <View className="flex-row flex-wrap content-stretch gap-2.5 wide:grow tablet:gap-4 short:gap-1.5">
       <RecordKey />
       <MasterKey master="mic" />
       <MasterKey master="system" />

@@ -62,7 +62,7 @@ export function QuickReplay() {
       isDisabled={!isLive}
       isPending={isPending}
       onPress={quickReplay}
-      className="grow items-center justify-center gap-3 overflow-hidden rounded-3xl bg-accent p-4 tablet:gap-6 short:flex-row short:gap-4 short:py-2"
+      className="grow items-center justify-center gap-3 overflow-hidden rounded-3xl bg-accent p-4 tablet:gap-4 short:flex-row short:gap-4 short:py-2"
     >
       <ReplayBadge phase={phase} />
       <View className="max-w-full shrink tablet:gap-2">

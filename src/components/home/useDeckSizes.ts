@@ -1,29 +1,40 @@
 import { useWindowDimensions } from 'react-native';
 import { useBreakpoints } from '@/src/libs/useBreakpoints';
 
-const SMALL_PHONE_WIDTH = 375;
-const LARGE_TABLET_HEIGHT = 740;
+const NARROW_COLUMN_WIDTH = 375;
+const LARGE_TABLET_HEIGHT = 760;
 
 const SIZES = {
   cramped: { ring: 56, keyIcon: 22, badge: 64 },
-  phone: { ring: 68, keyIcon: 26, badge: 104 },
-  smallTablet: { ring: 84, keyIcon: 32, badge: 140 },
-  tablet: { ring: 148, keyIcon: 36, badge: 190 },
+  phone: { ring: 68, keyIcon: 26, badge: 96 },
+  lowTablet: { ring: 84, keyIcon: 32, badge: 120 },
+  uprightTablet: { ring: 116, keyIcon: 36, badge: 132 },
+  wideTablet: { ring: 132, keyIcon: 36, badge: 190 },
 };
 
 /** The sizes that Home's drawings take as numbers, where a class cannot reach. */
 export function useDeckSizes() {
   const { width, height, fontScale } = useWindowDimensions();
-  const { tablet, short } = useBreakpoints();
-  const roomy = tablet && height >= LARGE_TABLET_HEIGHT;
-  const onTablet = roomy ? SIZES.tablet : SIZES.smallTablet;
-  const onPhone =
-    short || width < SMALL_PHONE_WIDTH ? SIZES.cramped : SIZES.phone;
+  const { deck, tablet, short } = useBreakpoints();
+  const wide = deck && width > height;
+  const narrow = (wide ? width / 2 : width) < NARROW_COLUMN_WIDTH;
+
+  function pickRoom(): keyof typeof SIZES {
+    if (!tablet) {
+      return short || narrow ? 'cramped' : 'phone';
+    }
+    if (!wide) {
+      return 'uprightTablet';
+    }
+    return height < LARGE_TABLET_HEIGHT ? 'lowTablet' : 'wideTablet';
+  }
+  const room = pickRoom();
 
   return {
-    ...(tablet ? onTablet : onPhone),
-    roomy,
+    ...SIZES[room],
+    room,
     short,
+    narrow,
     /** Widens a cell with the phone's text size, so that its row wraps before its words break. */
     textRoom: (dp: number) => fontScale > 1 && { minWidth: dp * fontScale },
   };
