@@ -35,7 +35,7 @@ export function openSession(dataDir: string) {
   async function write() {
     const latest = state;
     if (stored !== latest) {
-      await store.update(latest);
+      await store.updateInBackground(latest);
       stored = latest;
     }
   }

@@ -6,7 +6,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { jest } from '@jest/globals';
 import { writeVideo } from './tiny-video';
 import { createWorkspace } from './workspace';
@@ -31,7 +31,6 @@ function passHours(hours) {
 
 /** The first library is never closed, as after a kill. Closing the second waits for its recovery. */
 async function restart() {
-  await setImmediate();
   const restarted = space.open();
   await restarted.close();
   return restarted;
@@ -42,6 +41,9 @@ describe('the session', () => {
     const { clip } = await record('a.mp4');
     await record('b.mkv');
     await library.send('clip.rename', { id: clip.id, title: 'Ace' });
+    while (!readFileSync(storeFile, 'utf8').includes('Ace.mp4')) {
+      await sleep(5);
+    }
     passHours(5);
 
     const restarted = await restart();
@@ -56,12 +58,12 @@ describe('the session', () => {
   ])('ends after six quiet hours %s, and its files stay', async (_, next) => {
     await record('a.mp4');
     const yesterday = library.sessionId();
-    await setImmediate();
     passHours(6.1);
 
     const today = await next();
     expect(today.clips()).toEqual([]);
     expect(today.sessionId()).not.toBe(yesterday);
+    await today.close();
     expect((await restart()).sessionId()).toBe(today.sessionId());
     expect(space.names()).toEqual(['a.mp4']);
   });
@@ -99,7 +101,6 @@ describe('the session', () => {
     rmSync(storeFile);
     mkdirSync(storeFile);
     expect(await record('a.mp4')).toHaveProperty('clip');
-    await setImmediate();
     rmSync(storeFile, { recursive: true });
     await record('b.mp4');
 
