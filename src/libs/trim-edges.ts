@@ -35,6 +35,6 @@ export function snapToStep(ms: number, durationMs: number): number {
     : Math.round(ms / TRIM_STEP_MS) * TRIM_STEP_MS;
 }
 
-/** "0:10.5", with more decimals only where the time has them. */
+/** "0:10.5", or "0:30.033" for a time between two tenths. */
 export const formatTrimTime = (ms: number) =>
-  formatExactLength(ms).replace(/^0|0{1,2}$/g, '');
+  formatExactLength(ms).replace(/^0|00$/g, '');

@@ -104,13 +104,16 @@ export function TrimEditor({ clip, initialRange, onClose }: Props) {
         />
         <Button
           label="Save trimmed copy"
-          accessibilityHint={problem ?? 'The original clip is kept'}
+          accessibilityHint={problem ?? undefined}
           isDisabled={!isLive || problem !== null || mistakes.some(Boolean)}
           isPending={isPending}
           onPress={save}
           className="max-w-full grow-[3]"
         />
       </View>
+      <Text variant="secondary" className="text-center">
+        The original clip is kept.
+      </Text>
     </ClipLayout>
   );
 }

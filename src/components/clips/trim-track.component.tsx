@@ -62,6 +62,7 @@ export function TrimTrack({ clip, range, isDisabled, onMove }: Props) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       className={trackStyle({ isDisabled })}
     >
+      <View className="absolute -inset-x-4 inset-y-0 rounded-xl bg-track" />
       {width > 0 && (
         <>
           <Filmstrip clip={clip} width={width} />

@@ -37,8 +37,8 @@ export function useHandleDrag({
     () => ({
       enabled: !isDisabled,
       // Sideways is a drag; up or down is left to the scroll view.
-      activeOffsetX: [-2, 2],
-      failOffsetY: [-12, 12],
+      activeOffsetX: [-6, 6],
+      failOffsetY: [-10, 10],
       onBegin: ({ absoluteX }) => {
         'worklet';
         grabbed.set({ x: absoluteX, ms: drawn.get()[edge] });

@@ -28,7 +28,7 @@ export function ClipDetailPage({
   const { goBack } = useNavigation();
   const { clipId } = route.params;
   return (
-    <Screen title="Clip" onBack={goBack}>
+    <Screen title="Clip detail" onBack={goBack}>
       <ClipDetail key={clipId} clipId={clipId} onGone={goBack}>
         <LatestTrim />
       </ClipDetail>
