@@ -3,10 +3,6 @@ import { NativeModules } from 'react-native';
 import { createSocketTransport } from '@/src/service/socket.service';
 import { emit, onIos } from './support/phone';
 
-global.WebSocket = jest.requireActual(
-  'react-native/Libraries/WebSocket/WebSocket',
-).default;
-
 const { connect, send, close } = NativeModules.WebSocketModule;
 
 function dial(host = '192.168.1.20') {

@@ -42,6 +42,7 @@ export const wifiState = (ipAddress = '192.168.1.50') =>
   networkState('wifi', { ipAddress, subnet: '255.255.255.0' });
 
 export const vault = new Map();
+export const storage = new Map();
 
 const eventSource = () => ({
   addListener: jest.fn(),
@@ -88,9 +89,22 @@ Object.assign(NativeModules, {
     }),
     clear: jest.fn(async () => vault.clear()),
   },
+  RNAsyncStorage: {
+    getValues: async (_, keys) =>
+      keys.map(key => ({ key, value: storage.get(key) ?? null })),
+    setValues: async (_, entries) => {
+      entries.forEach(({ key, value }) => storage.set(key, value));
+      return entries;
+    },
+    removeValues: async (_, keys) => keys.forEach(key => storage.delete(key)),
+  },
   RNHapticFeedback: { trigger: jest.fn() },
   ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   RNGetRandomValues: {
     getRandomBase64: jest.fn(size => randomBytes(size).toString('base64')),
   },
 });
+
+global.WebSocket = jest.requireActual(
+  'react-native/Libraries/WebSocket/WebSocket',
+).default;
