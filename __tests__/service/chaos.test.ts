@@ -1,7 +1,8 @@
 import { jest } from '@jest/globals';
 import fc from 'fast-check';
 import { framesLike } from '@/__tests__/support/arbitraries';
-import { diskWith, state } from '@/__tests__/support/remote';
+import { diskWith } from '@/__tests__/support/disk';
+import { state } from '@/__tests__/support/remote';
 import {
   clip,
   GAME,

@@ -1,4 +1,5 @@
-import { diskWith, state } from '@/__tests__/support/remote';
+import { diskWith } from '@/__tests__/support/disk';
+import { state } from '@/__tests__/support/remote';
 import {
   launchConnected,
   launchScripted,

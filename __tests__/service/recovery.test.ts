@@ -9,7 +9,8 @@ import {
   launchPaired,
   pairWith,
 } from '@/__tests__/support/paired';
-import { diskWith, launchRemote, state } from '@/__tests__/support/remote';
+import { diskWith } from '@/__tests__/support/disk';
+import { launchRemote, state } from '@/__tests__/support/remote';
 import {
   startGate,
   startRelay,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { damaged } from '@/__tests__/support/arbitraries';
-import { diskWith, state } from '@/__tests__/support/remote';
+import { diskWith } from '@/__tests__/support/disk';
+import { state } from '@/__tests__/support/remote';
 import {
   launchConnected,
   launchScripted,

@@ -1,6 +1,7 @@
 // A computer played by the test, in virtual time, for rules about order and duration.
 import { jest } from '@jest/globals';
-import { diskWith, launchRemote } from '@/__tests__/support/remote';
+import { diskWith } from '@/__tests__/support/disk';
+import { launchRemote } from '@/__tests__/support/remote';
 import { createTransport } from '@/protocol/wire';
 
 export const STATUS = {
