@@ -67,7 +67,8 @@ export async function claimBuffer(
     if (whole) {
       // That clip holds this tap's window too.
       const record = catalog.find(whole.id) ?? whole;
-      return catalog.announceSaved({ ...record, requestId: request.requestId });
+      catalog.announceSaved({ ...record, requestId: request.requestId });
+      return;
     }
     const footage = await inspectBuffer(ffmpeg, source);
     if (window.endOffsetMs >= footage.durationMs) {
