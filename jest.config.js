@@ -28,6 +28,8 @@ const project = (platform, otherPlatform) => ({
 });
 
 module.exports = {
+  // With an empty cache, Babel first works through every library, for each platform.
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: [project('android', 'ios'), project('ios', 'android')],
 };
