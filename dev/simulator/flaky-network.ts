@@ -1,8 +1,11 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { LOOPBACK } from '@/desktop/network/addresses';
 import type { ComputerInfo } from '@/protocol/model.type';
 
-export const LOOPBACK = '127.0.0.1';
+/** Makes the browser entry's discovery announce a computer on loopback. */
+export const discoveryQuery = (port: number, info: ComputerInfo) =>
+  `?${new URLSearchParams({ computer: `${LOOPBACK}:${port}`, ...info })}`;
 
 /** The Wi-Fi between phones and a simulated computer: a relay on loopback that can be made to fail. */
 export async function startFlakyNetwork(
@@ -44,8 +47,7 @@ export async function startFlakyNetwork(
     name: info.name,
     port,
     announcement: { instance: info.id, hosts: [LOOPBACK], port, txt: info },
-    /** Makes the browser entry's discovery announce this computer. */
-    query: `?${new URLSearchParams({ computer: `${LOOPBACK}:${port}`, ...info })}`,
+    query: discoveryQuery(port, info),
     connections: () => pairs.size,
     dropConnections,
     restart: () => listen(port),

@@ -3,9 +3,10 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { WebSocketServer } from 'ws';
+import { LOOPBACK } from '@/desktop/network/addresses';
 import { wireSocket } from '@/desktop/network/socket-wire';
 import { createApprover } from '@/dev/simulator/approver';
-import { LOOPBACK, startFlakyNetwork } from '@/dev/simulator/flaky-network';
+import { startFlakyNetwork } from '@/dev/simulator/flaky-network';
 import {
   createScriptedEngine,
   type SimulatorOptions,

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
-import { LOOPBACK } from '@/dev/simulator/flaky-network';
+import { LOOPBACK } from '@/desktop/network/addresses';
 
 /** Serves the browser entry's production build on a free loopback port. */
 export async function servePreview(

@@ -1,33 +1,23 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { LOOPBACK } from '@/desktop/network/addresses';
 import { startCompanion } from '@/desktop/companion.service';
 import { createApprover } from '@/dev/simulator/approver';
-import { LOOPBACK, startFlakyNetwork } from '@/dev/simulator/flaky-network';
+import { createSampleDesktopEngine } from '@/dev/simulator/desktop-engine';
+import { startFlakyNetwork } from '@/dev/simulator/flaky-network';
 import {
   createScriptedEngine,
   type SimulatorOptions,
 } from '@/dev/simulator/script';
-import { PROTOCOL_VERSION } from '@/protocol/vocabulary';
-
-const nothingToDo = async () => {};
+import { describeComputer } from '@/protocol/computer/description';
 
 /** The real companion, encryption and all, over the scripted engine. */
 export async function startSampleComputer(options: SimulatorOptions = {}) {
-  const { engine, script } = createScriptedEngine(options);
+  const scripted = createScriptedEngine(options);
   const dataDir = await mkdtemp(path.join(tmpdir(), 'clipperch-sample-'));
   const companion = await startCompanion({
-    createEngine: () => ({
-      ...engine,
-      checklist: () => [],
-      fix: nothingToDo,
-      close: nothingToDo,
-      applySettings: async ({ quickSeconds, keptMinutes }) =>
-        script.setStatus({
-          bufferLengthSec: quickSeconds,
-          maxExtendedSec: keptMinutes * 60,
-        }),
-    }),
+    createEngine: () => createSampleDesktopEngine(scripted),
     dataDir,
     defaultName: options.name ?? 'Sample PC',
     bindAddress: LOOPBACK,
@@ -38,14 +28,13 @@ export async function startSampleComputer(options: SimulatorOptions = {}) {
   if (options.theme) {
     companion.setTheme(options.theme);
   }
-  const network = await startFlakyNetwork(companion.port, {
-    ...companion.identity(),
-    ver: PROTOCOL_VERSION,
-    sec: '1',
-  });
+  const network = await startFlakyNetwork(
+    companion.port,
+    describeComputer(companion.identity()),
+  );
 
   return {
-    ...script,
+    ...scripted.script,
     ...network,
     ...createApprover(companion.gate, options.autoApprove),
     pageUrl: companion.pageUrl,

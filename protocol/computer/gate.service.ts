@@ -1,4 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { describeComputer } from '@/protocol/computer/description';
 import type {
   Gate,
   GateOptions,
@@ -12,7 +13,7 @@ import { randomId } from '@/protocol/random-id';
 import { digestOf, newSecret } from '@/protocol/secure/secrets';
 import { createSignal } from '@/protocol/signal';
 import type { Wire } from '@/protocol/transport.type';
-import { CLOSE_CODES, PROTOCOL_VERSION } from '@/protocol/vocabulary';
+import { CLOSE_CODES } from '@/protocol/vocabulary';
 
 interface Visitor {
   /** The socket at first, then the encrypted wire over it. */
@@ -123,12 +124,7 @@ export function createGate({ host, identity, phones }: GateOptions): Gate {
       const visitor: Visitor = { wire: socket, address };
       visitors.add(visitor);
       greet(socket, {
-        info: () => ({
-          id: identity().id,
-          name: identity().name,
-          ver: PROTOCOL_VERSION,
-          sec: '1',
-        }),
+        info: () => describeComputer(identity()),
         phones: () => phones.read(),
         onPairingRequest(request) {
           visitor.wire = request.wire;
