@@ -25,12 +25,10 @@ export function CompanionPage() {
           // Hidden rather than removed, so that typed text outlasts a restart.
           <div hidden={hasQuit} className="space-y-7">
             <SetUpOffer items={state.checklist} settings={state.settings} />
-            <div className="grid grid-cols-1 items-start gap-7 lg:grid-cols-2">
-              <div className="space-y-7">
-                <ThisComputer {...state} />
-                <PairedPhones {...state} />
-                <ReplayLengths settings={state.settings} />
-              </div>
+            <div className="gap-7 space-y-7 *:break-inside-avoid lg:columns-2">
+              <ThisComputer {...state} />
+              <PairedPhones {...state} />
+              <ReplayLengths settings={state.settings} />
               <Checklist items={state.checklist} />
             </div>
             <ThemeEditor theme={state.theme} name={state.settings.name} />

@@ -29,7 +29,7 @@ export function PhonePreview({ theme, name }: { theme: Theme; name: string }) {
             <div className="pane rounded-xl py-2">Record</div>
           </div>
         </div>
-        <div className="pane grid grid-cols-4 !border-0 text-[8px] *:py-2">
+        <div className="grid grid-cols-4 bg-[var(--pane)] text-[8px] *:py-2">
           <span className="on-theme-accent">Home</span>
           <span>Audio</span>
           <span>Clips</span>
