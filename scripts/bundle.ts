@@ -1,7 +1,7 @@
 // Builds each phone's release bundle as Gradle and Xcode do, without either.
 import { mkdir, readFile, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { execa } from 'execa';
+import { execa, ExecaError } from 'execa';
 import {
   findFaults,
   type Autolinking,
@@ -50,12 +50,14 @@ async function buildBundle(platform: PhonePlatform, autolinking: Autolinking) {
   );
 }
 
-const { dependencies } = JSON.parse(
-  (await run`react-native config`).stdout,
-) as {
-  dependencies: Autolinking;
-};
-
-// In turn: as it starts, NativeWind empties the style sheets of every platform.
-await buildBundle('android', dependencies);
-await buildBundle('ios', dependencies);
+try {
+  const { stdout } = await run`react-native config`;
+  const { dependencies } = JSON.parse(stdout) as { dependencies: Autolinking };
+  // In turn: as it starts, NativeWind empties the style sheets of every platform.
+  await buildBundle('android', dependencies);
+  await buildBundle('ios', dependencies);
+} catch (error) {
+  // A tool that fails has already said why.
+  console.error(error instanceof ExecaError ? error.shortMessage : error);
+  process.exitCode = 1;
+}
