@@ -20,7 +20,7 @@ export function LinkStrips() {
   if (demo) {
     return (
       <NoticeStrip
-        tone="info"
+        tone="accentInk"
         icon="flask-outline"
         text="Demo mode · sample data"
         style={edges}

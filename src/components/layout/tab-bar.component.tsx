@@ -54,12 +54,7 @@ export function TabBar({ tabs }: { tabs: Tab[] }) {
               className={cellStyle({ isActive })}
             >
               <Icon name={icon} size={22} tone={tone} />
-              <Text
-                variant="label"
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
+              <Text variant="caption" tone={tone} numberOfLines={1}>
                 {label}
               </Text>
             </Pressable>

@@ -24,7 +24,7 @@ function MatchSwitch() {
       value={isOn}
       isDisabled={!canMatch}
       onChange={setMatchTheme}
-      className="rounded-3xl bg-well"
+      className="rounded-3xl bg-well short:flex-1"
     />
   );
 }
@@ -37,8 +37,10 @@ function Choices() {
 
   return (
     <>
-      <ThemePreview theme={theme} />
-      <MatchSwitch />
+      <View className="gap-4 short:flex-row">
+        <ThemePreview theme={theme} />
+        <MatchSwitch />
+      </View>
       {!canMatch && (
         <Text variant="secondary">
           Update the desktop app to 2.2+ to match its theme.

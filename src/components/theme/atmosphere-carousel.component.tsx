@@ -1,4 +1,4 @@
-import { Canvas, Group, rect, rrect } from '@shopify/react-native-skia';
+import { Group, rect, rrect } from '@shopify/react-native-skia';
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { capitalize } from 'es-toolkit';
 import { memo, useEffect, useRef } from 'react';
@@ -8,21 +8,17 @@ import type { Theme } from '@/protocol/model.type';
 import { THEME_PRESETS } from '@/protocol/theme-presets';
 import { ATMOSPHERES } from '@/protocol/vocabulary';
 import { Atmosphere } from '@/src/components/theme/atmosphere.component';
+import { StillCanvas } from '@/src/components/theme/still-canvas.component';
 import { ChoiceGroup } from '@/src/components/ui/choice';
 import { Icon } from '@/src/components/ui/icon';
 import { Pressable } from '@/src/components/ui/pressable';
 import { Text } from '@/src/components/ui/text';
 
-const TILE = { width: 92, height: 124 };
+const TILE = { width: 78, height: 112 };
 const GAP = 10;
 const PITCH = TILE.width + GAP;
 
 const styles = StyleSheet.create({
-  strip: {
-    position: 'absolute',
-    width: PITCH * ATMOSPHERES.length - GAP,
-    height: TILE.height,
-  },
   row: { flexDirection: 'row', gap: GAP },
   choice: { width: TILE.width },
 });
@@ -39,7 +35,7 @@ const frameStyle = tva({
 
 /** All six pictures on one canvas, drawn once. */
 const Strip = memo(() => (
-  <Canvas colorSpace="srgb" style={styles.strip}>
+  <StillCanvas width={PITCH * ATMOSPHERES.length - GAP} height={TILE.height}>
     {ATMOSPHERES.map((name, index) => (
       <Group key={name} transform={[{ translateX: index * PITCH }]}>
         <Group clip={rrect(rect(0, 0, TILE.width, TILE.height), 17, 17)}>
@@ -47,7 +43,7 @@ const Strip = memo(() => (
         </Group>
       </Group>
     ))}
-  </Canvas>
+  </StillCanvas>
 ));
 
 interface Props {
@@ -62,7 +58,10 @@ export function AtmosphereCarousel({ active, onChoose }: Props) {
   // Keeps the active tile's neighbours in view, so tapping alone reaches all six.
   useEffect(() => {
     const x = Math.max(0, ATMOSPHERES.indexOf(active) - 1) * PITCH;
-    scroller.current?.scrollTo({ x, animated });
+    const frame = requestAnimationFrame(() =>
+      scroller.current?.scrollTo({ x, animated }),
+    );
+    return () => cancelAnimationFrame(frame);
   }, [active, animated]);
 
   return (
@@ -90,9 +89,8 @@ export function AtmosphereCarousel({ active, onChoose }: Props) {
                 {isSelected && <Icon name="check-circle" tone="accentInk" />}
               </View>
               <Text
-                variant="label"
+                variant="caption"
                 tone={isSelected ? 'ink' : 'muted'}
-                maxFontSizeMultiplier={1.4}
                 className="text-center"
               >
                 {capitalize(name)}

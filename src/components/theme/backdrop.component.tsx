@@ -1,4 +1,3 @@
-import { Canvas } from '@shopify/react-native-skia';
 import { isEqual } from 'es-toolkit';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,14 +8,15 @@ import Animated, {
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Theme } from '@/protocol/model.type';
 import { Atmosphere } from '@/src/components/theme/atmosphere.component';
+import { StillCanvas } from '@/src/components/theme/still-canvas.component';
 import { CROSS_FADE_MS } from '@/src/libs/theme/tokens';
 
 const Layer = memo(({ theme }: { theme: Theme }) => {
   const { width, height } = useSafeAreaFrame();
   return (
-    <Canvas colorSpace="srgb" style={{ width, height }}>
+    <StillCanvas width={width} height={height}>
       <Atmosphere theme={theme} width={width} height={height} />
-    </Canvas>
+    </StillCanvas>
   );
 });
 

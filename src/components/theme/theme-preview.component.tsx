@@ -1,9 +1,9 @@
-import { Canvas } from '@shopify/react-native-skia';
 import { capitalize } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { Theme } from '@/protocol/model.type';
 import { Atmosphere } from '@/src/components/theme/atmosphere.component';
+import { StillCanvas } from '@/src/components/theme/still-canvas.component';
 import { Glass } from '@/src/components/ui/glass';
 import { Text } from '@/src/components/ui/text';
 import type { Size } from '@/src/types/scene.type';
@@ -15,17 +15,15 @@ export function ThemePreview({ theme }: { theme: Theme }) {
     <View
       accessible
       testID="theme-preview"
-      className="min-h-40 items-start overflow-hidden rounded-3xl bg-page p-3 short:min-h-0"
+      className="min-h-40 items-start overflow-hidden rounded-3xl bg-page p-3 short:min-h-0 short:flex-1"
       onLayout={({ nativeEvent: { layout } }) =>
         setSize({ width: layout.width, height: layout.height })
       }
     >
-      {!!size?.width && (
-        <View aria-hidden className="absolute left-0 top-0">
-          <Canvas colorSpace="srgb" style={size}>
-            <Atmosphere theme={theme} {...size} scale={0.7} />
-          </Canvas>
-        </View>
+      {size && (
+        <StillCanvas {...size}>
+          <Atmosphere theme={theme} {...size} scale={0.7} />
+        </StillCanvas>
       )}
       <Glass className="max-w-full flex-row items-center gap-3 rounded-2xl py-2 pl-2 pr-4">
         <View

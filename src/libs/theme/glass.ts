@@ -10,7 +10,7 @@ import { dab, glow, ribbon, sky } from '@/src/libs/theme/shapes';
 import type { Scene, SceneColors } from '@/src/types/scene.type';
 
 /** A finish is drawn once at this size, and stretched over each card. */
-const SIDE = 96;
+const SIDE = 64;
 export const FINISH_SIZE = { width: SIDE, height: SIDE };
 
 interface GlassRecipe {
@@ -53,11 +53,11 @@ const RECIPES: Record<GlassStyle, (materials: Materials) => GlassRecipe> = {
     ],
   }),
   frosted: ({ isDark, surface, shine, from, to }) => ({
-    veil: withAlpha(mix(surface, shine, 0.16), isDark ? 0.86 : 0.72),
+    veil: withAlpha(mix(surface, shine, 0.16), 0.84),
     rim: withAlpha(WHITE, isDark ? 0.14 : 0.9),
     finish: [
-      glow(dab(0, SIDE, from, 0.25), SIDE),
-      glow(dab(SIDE, SIDE * 0.7, to, 0.25), SIDE * 0.8),
+      glow(dab(0, SIDE, from, 0.22), SIDE),
+      glow(dab(SIDE, SIDE * 0.7, to, 0.22), SIDE * 0.8),
       glow(dab(SIDE * 0.3, 0, shine, 0.5), SIDE * 1.2, SIDE * 0.8),
     ],
   }),

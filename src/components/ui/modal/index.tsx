@@ -1,6 +1,7 @@
-import { createModal } from '@gluestack-ui/core/modal/creator';
+import { ModalContext, createModal } from '@gluestack-ui/core/modal/creator';
+import { FocusScope } from '@gluestack-ui/utils/aria';
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import type { PropsWithChildren } from 'react';
+import { useContext, type PropsWithChildren } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -56,6 +57,19 @@ const SPRING = {
   overshootClamping: true,
 } as const;
 
+/** gluestack's own scope gives the focus back too early, while the panel is still fading. */
+function Focus({ children }: PropsWithChildren) {
+  return (
+    <FocusScope
+      autoFocus
+      restoreFocus
+      contain={useContext(ModalContext).visible}
+    >
+      {children}
+    </FocusScope>
+  );
+}
+
 export function ModalTitle(props: TextProps) {
   return <Text role="heading" aria-level={2} variant="section" {...props} />;
 }
@@ -102,13 +116,14 @@ export function Modal({
       />
       <Parts.Content
         aria-label={title}
+        focusScope={false}
         initial={away}
         animate={SHOWN}
         exit={away}
         transition={{ default: SPRING, opacity: FADE }}
         style={[styles.panel, styles[placement], { marginTop: top + 12 }]}
       >
-        {children}
+        <Focus>{children}</Focus>
       </Parts.Content>
     </Parts>
   );

@@ -22,6 +22,9 @@ const VARIANTS = {
   row: 'font-semibold text-base',
   body: 'font-normal text-base',
   label: 'font-semibold text-sm',
+  // A label in a cell of fixed width, such as a tab. Large text grows it by a fifth at most.
+  caption:
+    'font-semibold text-sm web:text-[length:min(0.875rem,16.8px)] web:leading-[20px]',
   secondary: 'font-normal text-sm',
   meta: 'font-normal text-xs',
 };
@@ -75,6 +78,7 @@ export function Text({
   const Root = tone === 'onAccent' ? AccentLabel : NativeText;
   return (
     <Root
+      maxFontSizeMultiplier={variant === 'caption' ? 1.2 : undefined}
       {...props}
       className={textStyle({ variant, tone, class: className })}
       style={[!isWordsOnly(props.children) && styles.figures, style]}

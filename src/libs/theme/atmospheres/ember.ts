@@ -29,7 +29,7 @@ const flame = (root: Dab, tall: number, phase: number) =>
 /** Sparks drifting up from a low fire. */
 export const ember: Composer = (size, { from, to, ground, spark }) => {
   const { width, height } = size;
-  const tongues = Math.ceil(width / 56);
+  const tongues = Math.min(18, Math.ceil(width / 56));
 
   const flames = (color: string, reach: number, seed: number) =>
     range(tongues + 1).map(index =>
