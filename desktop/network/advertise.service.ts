@@ -7,7 +7,8 @@ import {
   advertisedHostname,
   privateAddresses,
 } from '@/desktop/network/addresses';
-import { PROTOCOL_VERSION, SERVICE_TYPE } from '@/protocol/vocabulary';
+import { describeComputer } from '@/protocol/computer/description';
+import { SERVICE_TYPE } from '@/protocol/vocabulary';
 
 /** Node has no event for a change of network. */
 const ADDRESS_CHECK_MS = 3000;
@@ -28,7 +29,7 @@ function publish(
     port,
     // Android 13 and older give an app one address, and the phone dials IPv4.
     disabledIpv6: true,
-    txt: { id, name, ver: PROTOCOL_VERSION, sec: '1' },
+    txt: describeComputer({ id, name }),
   });
   return {
     announced: service.advertise(),
