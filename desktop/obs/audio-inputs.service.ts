@@ -99,7 +99,7 @@ export async function watchAudioInputs(
   return {
     sources: () => sources,
     refresh,
-    setMetersOn: on => void obs.setMetersOn(on).catch(noop),
+    setMetersOn: on => obs.setMetersOn(on).catch(noop),
     async set({ name: inputName }, { volume, muted }) {
       if (volume !== undefined) {
         await obs.call('SetInputVolume', {

@@ -5,8 +5,7 @@ import { refusal } from '@/desktop/obs/problems';
 import { withoutTag } from '@/desktop/obs/save-tag';
 
 const PROGRESS_POLL_MS = 50;
-const OWN_SAVE_PATIENCE_MS = 10_000;
-const OTHER_SAVE_PATIENCE_MS = 2000;
+const STUCK_AFTER_MS = 10_000;
 
 /** Has OBS write its whole buffer to a file. Call `write` for one save at a time. */
 export function createBufferWriter(obs: ObsConnection, outputs: Outputs) {
@@ -53,9 +52,10 @@ export function createBufferWriter(obs: ObsConnection, outputs: Outputs) {
   /** Waits for as long as OBS keeps writing. OBS says nothing of a save that fails. */
   async function follow(
     file: Promise<string>,
-    { bytes = 0, patienceMs = OWN_SAVE_PATIENCE_MS, onProgress = noop },
+    bytes: number,
+    onProgress = noop,
   ) {
-    let deadline = performance.now() + patienceMs;
+    let deadline = performance.now() + STUCK_AFTER_MS;
     while (performance.now() < deadline) {
       const path = await Promise.race([file, delay(PROGRESS_POLL_MS)]);
       if (path) {
@@ -64,7 +64,7 @@ export function createBufferWriter(obs: ObsConnection, outputs: Outputs) {
       const latest = await writtenBytes();
       if (latest !== bytes) {
         bytes = latest;
-        deadline = performance.now() + patienceMs;
+        deadline = performance.now() + STUCK_AFTER_MS;
         onProgress();
       }
     }
@@ -79,7 +79,7 @@ export function createBufferWriter(obs: ObsConnection, outputs: Outputs) {
     if (bytes === (await atRest)) {
       return bytes;
     }
-    await follow(file, { bytes, patienceMs: OTHER_SAVE_PATIENCE_MS });
+    await follow(file, bytes);
     return writtenBytes();
   }
 
@@ -92,7 +92,7 @@ export function createBufferWriter(obs: ObsConnection, outputs: Outputs) {
       await setTag(tag);
       const [announced, endsAt] = [nextFile, performance.now()];
       await obs.call('SaveReplayBuffer');
-      const file = await follow(announced, { bytes, onProgress });
+      const file = await follow(announced, bytes, onProgress);
       if (!file) {
         throw refusal('save-unfinished');
       }

@@ -1,4 +1,4 @@
-import { groupBy, noop } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { execa } from 'execa';
 import type { MixerSection } from '@/desktop/obs/mixer.type';
 import { coalesce } from '@/desktop/obs/pacing';

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import type {
   ClipLibrary,
   SaveRequest,
@@ -36,63 +36,66 @@ export async function openReplays(
   const adopt = (file: string) =>
     library.begin({ requestId: null, kind: 'quick' }).adopt(file);
 
-  function place() {
+  function sweep() {
     const { buffer, profile } = outputs.facts();
-    return buffer ?? profile;
+    void strays.sweep(buffer ?? profile);
   }
 
   /** False when a hotkey's save got in first. */
-  async function saveFor(taps: Tap[], tag: string) {
-    const { file, endsAt } = await writer.write(tag);
-    if (tagOf(file) !== tag) {
-      return false;
+  async function saveFor(taps: Tap[]) {
+    const tag = newTag();
+    let announcements = 0;
+    const stopCounting = obs.on('ReplayBufferSaved', ({ savedReplayPath }) => {
+      announcements += Number(tagOf(savedReplayPath) === tag);
+    });
+    strays.awaitedTags.add(tag);
+    try {
+      const { file, endsAt } = await writer.write(tag);
+      if (tagOf(file) !== tag) {
+        return false;
+      }
+      const buffer = await library.claim(file);
+      for (const { ticket, seconds, at } of taps) {
+        void ticket.cut(buffer, {
+          seconds,
+          endOffsetMs: Math.floor(endsAt - at),
+        });
+      }
+      // If a hotkey's save went to the same name, the whole file is the player's too.
+      void buffer
+        .release({ keep: announcements > 1 })
+        .then(kept => (kept ? adopt(kept) : undefined));
+      return true;
+    } finally {
+      stopCounting();
+      strays.awaitedTags.delete(tag);
     }
-    let keep = false;
-    const stopListening = obs.on('ReplayBufferSaved', ({ savedReplayPath }) => {
-      // A hotkey's save went to the same name, so this file may be the player's too.
-      keep ||= savedReplayPath === file;
-    });
-    const buffer = await library.claim(file);
-    const cuts = taps.map(({ ticket, seconds, at }) =>
-      ticket.cut(buffer, { seconds, endOffsetMs: Math.floor(endsAt - at) }),
-    );
-    void Promise.all(cuts).then(async () => {
-      stopListening();
-      const kept = await buffer.release({ keep });
-      return kept && adopt(kept);
-    });
-    return true;
   }
 
-  async function reasonFor(error: unknown) {
-    const isAnswering = error instanceof Refusal && error.code !== 'obs-silent';
-    const cause =
-      isAnswering &&
-      (await outputs.poll().then(
-        () => folderProblem(outputs.facts()),
-        () => null,
-      ));
-    return !cause && error instanceof Refusal
-      ? error.message
-      : refusal(cause || 'save-unfinished').message;
+  async function fail(taps: Tap[], error: unknown) {
+    let cause = error instanceof Refusal ? error : refusal('save-unfinished');
+    if (cause.code === 'buffer-stopped') {
+      // A write that fails stops the buffer, and OBS doesn't say why.
+      await outputs.poll().catch(noop);
+      cause = refusal(folderProblem(outputs.facts()) ?? 'buffer-stopped');
+    }
+    taps.forEach(({ ticket }) => ticket.fail(cause.message));
+    // In these two cases OBS may yet finish the file, and then it announces it.
+    if (!['save-unfinished', 'obs-silent'].includes(cause.code)) {
+      sweep();
+    }
   }
 
   const serveWaiting = coalesce(async () => {
     while (waiting.length > 0) {
-      const [taps, tag, savedTo] = [waiting.splice(0), newTag(), place()];
-      strays.awaitedTags.add(tag);
+      const taps = waiting.splice(0);
       try {
-        const isServed = await saveFor(taps, tag).finally(() =>
-          strays.awaitedTags.delete(tag),
-        );
-        if (!isServed) {
+        if (!(await saveFor(taps))) {
           waiting.unshift(...taps);
           await delay(OVERTAKEN_PAUSE_MS);
         }
       } catch (error) {
-        const reason = await reasonFor(error);
-        taps.forEach(({ ticket }) => ticket.fail(reason));
-        void strays.sweep(savedTo);
+        await fail(taps, error);
       }
     }
   });
@@ -103,7 +106,7 @@ export async function openReplays(
   if (tagOf(outputs.facts().buffer?.nameFormat ?? '')) {
     await writer.restoreFormat();
   }
-  void strays.sweep(place());
+  sweep();
 
   return {
     /** Resolves once every tap so far is with the clip library. */

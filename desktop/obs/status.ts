@@ -37,7 +37,9 @@ export function statusOf({
   const picker = studio?.displays.picker();
   const figures = bufferFigures(facts, demand, studio?.recording.isPaused());
   const isBufferShort = figures.maxExtendedSec < demand.quickSeconds;
-  const problems = studio ? studioProblems(studio, isBufferShort) : [absence];
+  const problems: Problem[] = studio
+    ? studioProblems(studio, isBufferShort)
+    : [absence];
   if (!library.hasFfmpeg()) {
     problems.push('ffmpeg-missing');
   }

@@ -1,4 +1,4 @@
-import { readdir, rm, stat } from 'node:fs/promises';
+import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { delay, noop } from 'es-toolkit';
 import PQueue from 'p-queue';
@@ -29,7 +29,7 @@ export function createStraySaves(library: ClipLibrary) {
   async function recover(file: string) {
     const { size, mtime } = await untilWritten(file);
     if (size === 0) {
-      return rm(file);
+      return;
     }
     const named = await moveToFreeName(file, datedStem('recovered', mtime));
     await library.begin({ requestId: null, kind: 'extended' }).adopt(named);
