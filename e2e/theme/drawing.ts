@@ -1,15 +1,15 @@
 import sharp from 'sharp';
 
-/** Counts what Skia draws in the page from now on. */
+/** Counts the frames in which Skia draws, from now on. */
 export async function countDraws(page) {
   await page.evaluate(() => {
     const { prototype } = WebGL2RenderingContext;
     const { clear } = prototype;
     window.draws = 0;
     prototype.clear = function (mask) {
-      // One picture clears the canvas more than once.
+      // Skia paints a new picture twice within one frame.
       const next = window.draws + 1;
-      queueMicrotask(() => (window.draws = next));
+      setTimeout(() => (window.draws = next));
       clear.call(this, mask);
     };
   });

@@ -4,6 +4,7 @@ import { DiscoveryPage } from '@/src/pages/onboarding/discovery.page';
 import { PairingPage } from '@/src/pages/onboarding/pairing.page';
 import { usePairing } from '@/src/store/usePairing';
 
+/** @public Every navigator exports its routes. */
 export type OnboardingParamList = {
   Discovery: undefined;
   Pairing: undefined;

@@ -8,6 +8,7 @@ import {
 import { ClipDetailPage } from '@/src/pages/clips/clip-detail.page';
 import { AboutPage } from '@/src/pages/settings/about.page';
 
+/** @public Every navigator exports its routes. */
 export type RemoteParamList = {
   Tabs: NavigatorScreenParams<TabsParamList> | undefined;
   ClipDetail: { clipId: string };

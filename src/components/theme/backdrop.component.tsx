@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -30,7 +29,7 @@ export function Backdrop({ theme }: { theme: Theme }) {
     front: theme,
     showsFront: false,
   });
-  if (!isEqual(theme, showsFront ? front : back)) {
+  if (theme !== (showsFront ? front : back)) {
     setLayers(
       showsFront
         ? { back: theme, front, showsFront: false }

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import type { Dab, Ribbon, Size } from '@/src/types/scene.type';
 
 /** From 0 to 1, and always the same for one index and seed, so a picture never shifts. */
@@ -97,20 +97,32 @@ export const ridge = (
     ];
   });
 
+/** Fades a speck near the middle, where behind an empty state's words it would read as a dot. */
+export const hushed = (speck: Dab, { height }: Size): Dab => ({
+  ...speck,
+  opacity:
+    speck.opacity *
+    clamp((Math.abs(speck.y / height - 0.57) - 0.04) * 10, 0, 1),
+});
+
 /** Mostly faint, with a few that twinkle. `reach` is their share of the height. */
 export function stars(
-  { width, height }: Size,
+  size: Size,
   color: string,
   { spacing, reach }: { spacing: number; reach: number },
 ): Ribbon[] {
+  const { width, height } = size;
   const count = Math.min(160, Math.ceil((width * height) / spacing ** 2));
   return range(count).flatMap(index => {
     const strength = chance(index, 3) ** 2;
-    const star = dab(
-      chance(index, 1) * width,
-      chance(index, 2) * height * reach,
-      color,
-      0.45 + 0.55 * strength,
+    const star = hushed(
+      dab(
+        chance(index, 1) * width,
+        chance(index, 2) * height * reach,
+        color,
+        0.45 + 0.55 * strength,
+      ),
+      size,
     );
     const point = glow(star, 1.2 + 0.6 * strength);
     return strength > 0.88

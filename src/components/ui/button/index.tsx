@@ -6,7 +6,6 @@ import { Text, type Tone } from '@/src/components/ui/text';
 
 const LABEL_TONES = {
   solid: { primary: 'onAccent', danger: 'onDark' },
-  soft: { primary: 'accentInk', danger: 'danger' },
   outline: { primary: 'ink', danger: 'danger' },
   link: { primary: 'accentInk', danger: 'danger' },
 } as const;
@@ -17,7 +16,6 @@ const buttonStyle = tva({
     action: { primary: '', danger: '' },
     variant: {
       solid: 'border border-accent-edge bg-accent',
-      soft: 'bg-accent-soft',
       outline: 'border border-outline',
       link: '',
     },
@@ -29,7 +27,6 @@ const buttonStyle = tva({
       variant: 'solid',
       class: 'border-danger-fill bg-danger-fill',
     },
-    { action: 'danger', variant: 'soft', class: 'bg-danger-soft' },
     { action: 'danger', variant: 'outline', class: 'border-danger' },
   ],
 });

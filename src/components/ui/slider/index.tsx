@@ -52,6 +52,10 @@ export function Slider({
   // The native slider moves only when its prop changes, so the prop follows the finger.
   const [held, setHeld] = useState<{ at: number }>();
   const shown = held?.at ?? value;
+  if (isDisabled && held) {
+    // A drag that is cut off may never report its end.
+    setHeld(undefined);
+  }
 
   async function commit(at: number) {
     const hold = { at };

@@ -4,6 +4,7 @@ import {
   chance,
   dab,
   glow,
+  hushed,
   peaks,
   ribbon,
   ridge,
@@ -59,7 +60,12 @@ export const ember: Composer = (size, { from, to, ground, spark }) => {
         { ...centre, color: mix(from, to, 0.2), opacity: heat * 0.9 },
         6 + 14 * heat,
       ),
-      glow(centre, 1.6, 2 + 4 * chance(index, 4), 0.7 * chance(index, 5)),
+      glow(
+        hushed(centre, size),
+        1.6,
+        2 + 4 * chance(index, 4),
+        0.7 * chance(index, 5),
+      ),
     ];
   });
 

@@ -22,8 +22,8 @@ const crescent = ({ x, y, color }: Dab, radius: number) =>
       return dab(x + offset.x, y + offset.y, color, opacity);
     };
     return [
-      at(bulge * 0.3 - 1, 0),
-      at(bulge * 0.42, 1),
+      at(bulge * 0.5 - 1.2, 0),
+      at(bulge * 0.5, 1),
       at(bulge, 1),
       at(bulge + 1.2, 0),
     ];

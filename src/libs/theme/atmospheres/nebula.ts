@@ -4,6 +4,7 @@ import {
   chance,
   dab,
   glow,
+  hushed,
   ribbon,
   sky,
   stars,
@@ -63,7 +64,13 @@ export const nebula: Composer = (size, { from, to, ground, spark }) => {
           },
           radius,
         ),
-        glow({ ...place, color: spark, opacity: chance(index, arm + 4) }, 1.6),
+        glow(
+          hushed(
+            { ...place, color: spark, opacity: chance(index, arm + 4) },
+            size,
+          ),
+          1.6,
+        ),
       ];
     }),
   ]);
