@@ -3,13 +3,14 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { AudioSource } from '@/protocol/model.type';
 import { LevelMeter } from '@/src/components/audio/level-meter.component';
+import { SoundPicture } from '@/src/components/audio/sound-picture.component';
 import { IconButton } from '@/src/components/ui/button';
 import { Glass } from '@/src/components/ui/glass';
 import { Icon } from '@/src/components/ui/icon';
-import { RowPicture } from '@/src/components/ui/list-row';
 import { Slider } from '@/src/components/ui/slider';
 import { Text } from '@/src/components/ui/text';
 import { sourceIcon } from '@/src/libs/source-icon';
+import { useTextRoom } from '@/src/libs/useTextRoom';
 import { useIsLive } from '@/src/store/useConnection';
 import { useMixer } from '@/src/store/useMixer';
 import { useIsPending } from '@/src/store/usePending';
@@ -45,25 +46,31 @@ export const SourceRow = memo((source: AudioSource) => {
   const setVolume = useMixer(state => state.setVolume);
   const hasLevels = useFeature('audio.levels');
   const isLive = useIsLive();
+  const textRoom = useTextRoom();
   const change = (value: number) => setVolume(id, value);
 
   return (
     <Glass role="group" aria-label={name} className="mt-2.5">
       <View className="flex-row items-center gap-3 px-[18px]">
-        <RowPicture
+        <SoundPicture
           icon={sourceIcon(source)}
           tone={muted ? 'muted' : 'accentInk'}
         />
         <View className="flex-1 pt-3 deck:flex-row deck:items-center deck:gap-5 deck:pb-3">
           <View className="gap-1.5 deck:flex-1">
             <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
-              <Text variant="row" numberOfLines={2} className="max-w-full">
+              <Text
+                variant="row"
+                numberOfLines={2}
+                className="min-w-[5.5rem] flex-1"
+                style={textRoom(88)}
+              >
                 {name}
               </Text>
               <Text
                 variant="label"
                 tone={muted ? 'danger' : 'muted'}
-                className="min-w-[2.75rem] grow text-right"
+                className="ml-auto min-w-[2.75rem] text-right"
               >
                 {muted ? 'Muted' : `${volume}%`}
               </Text>

@@ -17,7 +17,7 @@ const TONES = {
 } as const;
 
 const faceStyle = tva({
-  base: 'grow items-center justify-center px-0.5 py-2.5 tablet:py-3 short:py-0.5',
+  base: 'grow items-center justify-center px-0.5 py-2.5 tablet:py-1.5 short:py-0.5',
   variants: {
     inline: { true: 'flex-row gap-3 px-4' },
     look: {
@@ -53,6 +53,7 @@ interface Props extends Omit<PressableProps, 'children' | 'className'> {
 export function DeckKey({ label, value, icon, look, ...props }: Props) {
   const { keyIcon, room, short, narrow, textRoom } = useDeckSizes();
   const inline = room === 'uprightTablet';
+  const isLow = short || room === 'lowTablet';
   const tones = TONES[look];
   const reading = (
     <Text
@@ -70,8 +71,8 @@ export function DeckKey({ label, value, icon, look, ...props }: Props) {
       aria-label={label}
       accessibilityHint={props.role === 'switch' ? undefined : value}
       {...props}
-      className="min-w-[5rem] grow basis-[30%] rounded-3xl web:outline-offset-0"
-      style={textRoom(narrow ? 80 : 88)}
+      className="min-w-[5rem] grow basis-[30%] rounded-3xl tablet:min-w-[8rem] web:outline-offset-0"
+      style={textRoom(88)}
     >
       <Glass className="grow">
         <View className={faceStyle({ look, inline })}>
@@ -84,7 +85,7 @@ export function DeckKey({ label, value, icon, look, ...props }: Props) {
             ) : (
               <Icon name={icon} size={keyIcon} tone={tones.icon} />
             )}
-            {short && reading}
+            {isLow && reading}
           </View>
           <View className={captionStyle({ inline })}>
             <Text
@@ -94,7 +95,7 @@ export function DeckKey({ label, value, icon, look, ...props }: Props) {
             >
               {label}
             </Text>
-            {!short && reading}
+            {!isLow && reading}
           </View>
         </View>
       </Glass>

@@ -26,7 +26,9 @@ export const Deck = memo(({ onOpen }: { onOpen(sheet: DeckSheet): void }) => {
         </View>
         <View className="grow gap-2.5 wide:absolute wide:bottom-0 wide:top-0 wide:w-[48.8%] tablet:gap-4 short:gap-1.5">
           <PressGuard value={admitReplayPress}>
-            <QuickReplay />
+            <View className="grow rounded-3xl bg-surface">
+              <QuickReplay />
+            </View>
             <LongReplays onChoose={() => onOpen('extended')} />
           </PressGuard>
         </View>

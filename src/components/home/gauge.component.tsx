@@ -13,6 +13,11 @@ const captionStyle = tva({
   variants: { stacked: { true: 'items-center', false: 'flex-1' } },
 });
 
+const figuresStyle = tva({
+  base: 'flex-row flex-wrap items-baseline gap-x-1',
+  variants: { stacked: { true: 'justify-center' } },
+});
+
 interface Props extends RingProps {
   label: string;
   amount: number;
@@ -60,7 +65,7 @@ export function Gauge({
         <Text variant="meta" className="font-semibold tablet:text-base">
           {label}
         </Text>
-        <View className="flex-row flex-wrap items-baseline gap-x-1">
+        <View className={figuresStyle({ stacked })}>
           <Text variant="section" className="leading-6 tablet:text-3xl">
             {amount}
           </Text>

@@ -36,9 +36,10 @@ export function LongReplays({ onChoose }: { onChoose(): void }) {
   return (
     <View className="flex-row flex-wrap gap-2.5 tablet:gap-4 short:gap-1.5">
       <LongReplayButton
+        aria-label="Extended Replay"
         onPress={onChoose}
-        className="min-w-[4.25rem] grow-[3] flex-row gap-2 tablet:px-3"
-        style={textRoom(68)}
+        className="min-w-[4.25rem] grow-[3] flex-row gap-2 px-3 tablet:min-w-[10rem] short:px-0"
+        style={textRoom(96)}
       >
         {isPending ? (
           <Spinner />

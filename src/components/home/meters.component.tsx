@@ -6,10 +6,12 @@ import { useActiveDisplays } from '@/src/components/home/useActiveDisplays';
 import { Chip } from '@/src/components/ui/chip';
 import { Glass } from '@/src/components/ui/glass';
 import { filledSeconds, percentOf } from '@/src/libs/meters';
+import { useTextRoom } from '@/src/libs/useTextRoom';
 import { useIsLive } from '@/src/store/useConnection';
 import { useStatus } from '@/src/store/useStatus';
 
 const MEMORY_HIGH_PERCENT = 90;
+const MOST_CHIPS = 2;
 
 const readingsStyle = tva({
   base: 'gap-2.5 p-3 tablet:gap-4 tablet:p-5 short:gap-0.5 short:px-2.5 short:pb-1 short:pt-2',
@@ -31,7 +33,7 @@ function BufferMeter() {
       percent={percent}
       sweep={360}
       tone="accentInk"
-      className="grow-[4]"
+      className="grow-[3]"
     />
   );
 }
@@ -49,21 +51,32 @@ function MemoryMeter() {
       percent={percent}
       sweep={260}
       tone={percent < MEMORY_HIGH_PERCENT ? 'accentInk' : 'danger'}
-      className="grow-[5]"
+      className="grow-[4]"
     />
   );
 }
 
+/** On one line, so that long names never push the buttons down. */
 function DisplayChips() {
+  const displays = useActiveDisplays();
+  const textRoom = useTextRoom();
+  const more = displays.length - MOST_CHIPS;
   return (
     <View
       role="group"
       aria-label="Active displays"
-      className="max-w-full shrink flex-row flex-wrap gap-1.5"
+      className="min-w-[6rem] flex-1 flex-row justify-end gap-1"
+      style={textRoom(96)}
     >
-      {useActiveDisplays().map(({ id, name }) => (
-        <Chip key={id} icon="monitor" label={name} />
+      {displays.slice(0, MOST_CHIPS).map(({ id, name }) => (
+        <Chip
+          key={id}
+          icon={displays.length === 1 ? 'monitor' : undefined}
+          label={name}
+          className="min-w-14 justify-center"
+        />
       ))}
+      {more > 0 && <Chip label={`+${more}`} className="shrink-0" />}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { Icon } from '@/src/components/ui/icon';
 import { Spinner } from '@/src/components/ui/spinner';
 import { onCelebration } from '@/src/service/cue.service';
 
+const SPINNER_SIZE = 36;
 const BURST = { duration: 900, easing: Easing.out(Easing.quad) };
 
 type ReplayPhase = 'ready' | 'saving' | 'saved';
@@ -51,7 +52,9 @@ export function ReplayBadge({ phase }: { phase: ReplayPhase }) {
       </Animated.View>
       <Animated.View style={pop}>
         {phase === 'saving' ? (
-          <Spinner size="large" tone="onAccent" />
+          <View style={{ transform: [{ scale: badge / 2 / SPINNER_SIZE }] }}>
+            <Spinner size="large" tone="onAccent" />
+          </View>
         ) : (
           <Icon
             name={phase === 'saved' ? 'check-bold' : 'replay'}
