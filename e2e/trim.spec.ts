@@ -101,6 +101,7 @@ test('an edge is typed as people type, nudged, or moved by keyboard', async ({
   sampleComputer,
 }) => {
   await openTrim(app, page, sampleComputer);
+  await expect(handle(page, 'start')).toBeFocused();
   const start = field(page, 'Start');
   const expectStart = time =>
     expect(handle(page, 'start')).toHaveAttribute('aria-valuetext', time);
@@ -110,16 +111,18 @@ test('an edge is typed as people type, nudged, or moved by keyboard', async ({
     ['10 s', '0:10.0'],
     [' 0:12.5 ', '0:12.5'],
   ]) {
-    await start.clear();
+    await start.focus();
+    await expect(start).toHaveJSProperty('selectionEnd', 6);
+    await expect(start).toHaveJSProperty('selectionStart', 0);
     await start.pressSequentially(text);
     await expectStart(time);
     await start.press('Enter');
     await expect(start).toHaveValue(time);
   }
 
-  await button(page, 'Start 0.1 s later').click();
+  await button(page, 'Start +0.1 s').click();
   await expectStart('0:12.6');
-  await button(page, 'End 0.1 s earlier').click();
+  await button(page, 'End −0.1 s').click();
   await expect(field(page, 'End')).toHaveValue('0:29.9');
 
   for (const [key, time] of [
@@ -133,7 +136,7 @@ test('an edge is typed as people type, nudged, or moved by keyboard', async ({
   }
 
   for (const [text, cause] of [
-    ['soon', /seconds or minutes:seconds/],
+    ['soon', /isn't a time/],
     ['45', 'The clip ends at 0:30.0'],
     ['30', 'Start must come before the end'],
   ]) {
@@ -198,6 +201,18 @@ test('the chosen range outlives a lost link, a refusal and a failed save', async
   await expect(saveRows(page)).toContainText('The disk is full');
   await button(page, 'Trim').click();
   await expect(field(page, 'Start')).toHaveValue('0:12.0');
+});
+
+test('a field and its message stay in view when a keyboard takes their room', async ({
+  app,
+  page,
+  plainDesktop,
+}) => {
+  await openTrim(app, page, plainDesktop);
+  await field(page, 'End').fill('soon');
+  await page.setViewportSize({ width: 390, height: 300 });
+  await expect(field(page, 'End')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
 test('trimming works in demo mode', async ({ app, page }) => {

@@ -32,7 +32,7 @@ describe('a typed time', () => {
     ['-1', /negative/],
     ['0:75', /below 60/],
     ...['ten', '1 0', '1e3', '0x10', '1.2.3', '1,000.5', '0:', '1.5:00'].map(
-      text => [text, /seconds or minutes:seconds/],
+      text => [text, /isn't a time/],
     ),
   ])('"%s" is refused with its cause', (text, cause) => {
     expect(clipTimeSchema.validate(text).error.message).toMatch(cause);

@@ -31,7 +31,7 @@ export const clipTimeSchema = Joi.string<number>()
   })
   .messages({
     'string.empty': 'Enter a time, such as 10.5 or 0:10.5',
-    'time.base': 'Use seconds or minutes:seconds, such as 10.5 or 0:10.5',
+    'time.base': "That isn't a time. Try 10.5 or 0:10.5",
     'time.negative': "A time can't be negative",
     'time.sixty': 'The number after a colon must be below 60',
   });

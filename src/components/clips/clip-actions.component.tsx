@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import type { Clip } from '@/protocol/model.type';
 import { RenameDialog } from '@/src/components/clips/rename-dialog.component';
 import { Button } from '@/src/components/ui/button';
@@ -23,21 +24,25 @@ interface ActionRowProps {
   onPress(): void;
 }
 
+/** Two stand abreast where there is room. The card's edge hides the top dividers. */
 function ActionRow({ label, icon, control, tone, onPress }: ActionRowProps) {
   const isPending = useIsPending(control);
   return (
-    <Pressable
-      isDisabled={!useIsLive()}
-      isPending={isPending}
-      onPress={onPress}
-      className="min-h-[50px] flex-row items-center gap-3.5 px-[18px] py-2"
-    >
-      <Icon name={icon} size={22} tone={tone ?? 'accentInk'} />
-      <Text variant="row" tone={tone} className="flex-1">
-        {label}
-      </Text>
-      {isPending && <Spinner />}
-    </Pressable>
+    <View className="-mt-px shrink grow basis-[260px]">
+      <Divider />
+      <Pressable
+        isDisabled={!useIsLive()}
+        isPending={isPending}
+        onPress={onPress}
+        className="min-h-[50px] grow flex-row items-center gap-3.5 px-[18px] py-2"
+      >
+        <Icon name={icon} size={22} tone={tone ?? 'accentInk'} />
+        <Text variant="row" tone={tone} className="flex-1">
+          {label}
+        </Text>
+        {isPending && <Spinner />}
+      </Pressable>
+    </View>
   );
 }
 
@@ -71,31 +76,26 @@ export function ClipActions({ clip, onTrim, onDelete }: Props) {
         isDisabled={!isLive}
         onPress={onTrim}
       />
-      <Glass>
+      <Glass className="flex-row flex-wrap">
         <ActionRow
           label="Reveal on computer"
           icon="folder-open-outline"
           control={`reveal:${id}`}
           onPress={() => ask('reveal', 'Revealed')}
         />
-        <Divider />
         <ActionRow
           label="Copy on computer"
           icon="content-copy"
           control={`copy:${id}`}
           onPress={() => ask('copy', 'Copied')}
         />
-        <Divider />
         {canRename && (
-          <>
-            <ActionRow
-              label="Rename"
-              icon="pencil-outline"
-              control={`rename:${id}`}
-              onPress={() => setDialog('rename')}
-            />
-            <Divider />
-          </>
+          <ActionRow
+            label="Rename"
+            icon="pencil-outline"
+            control={`rename:${id}`}
+            onPress={() => setDialog('rename')}
+          />
         )}
         <ActionRow
           label="Delete"

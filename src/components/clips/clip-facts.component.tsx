@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { Clip } from '@/protocol/model.type';
+import { ClipTitle } from '@/src/components/clips/clip-title.component';
 import { Text } from '@/src/components/ui/text';
 import { CLIP_KIND_NAMES } from '@/src/libs/clip-kinds';
 import { formatExactLength } from '@/src/libs/duration';
@@ -7,6 +8,7 @@ import { formatSize } from '@/src/libs/file-size';
 import { formatMoment } from '@/src/libs/moment';
 
 export function ClipFacts({ clip }: { clip: Clip }) {
+  const kind = CLIP_KIND_NAMES[clip.kind];
   const facts = {
     Duration: formatExactLength(clip.durationMs),
     Size: formatSize(clip.sizeBytes),
@@ -14,12 +16,14 @@ export function ClipFacts({ clip }: { clip: Clip }) {
   };
   return (
     <View className="px-[18px] py-3.5 short:py-2.5">
-      <Text variant="meta" tone="accentInk" className="font-semibold">
-        {CLIP_KIND_NAMES[clip.kind]}
-      </Text>
-      <Text role="heading" aria-level={2} variant="header">
+      {!clip.title.toLowerCase().startsWith(kind.toLowerCase()) && (
+        <Text variant="meta" tone="accentInk" className="font-semibold">
+          {kind}
+        </Text>
+      )}
+      <ClipTitle role="heading" aria-level={2} variant="header">
         {clip.title}
-      </Text>
+      </ClipTitle>
       <View className="mt-2.5 flex-row flex-wrap gap-x-4 gap-y-2">
         {Object.entries(facts).map(([name, value]) => (
           <View key={name} accessible className="max-w-full grow">

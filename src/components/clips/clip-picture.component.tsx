@@ -24,11 +24,9 @@ export function ClipPicture({ clip, atMs }: Props) {
       role="img"
       testID="clip-picture"
       aria-label={time ? `Frame at ${time}` : 'Thumbnail'}
-      className="aspect-video w-full items-center justify-center bg-scrim"
+      className="aspect-video w-full items-center justify-center bg-well"
     >
-      <View className="opacity-50">
-        <Icon name="movie-open-outline" size={48} tone="onDark" />
-      </View>
+      <Icon name="movie-open-outline" size={48} tone="muted" />
       <Jpeg base64={clip.thumbnailJpegBase64} fit="contain" />
       {frames.map(frame => (
         <Jpeg key={frame.atMs} base64={frame.jpegBase64} fit="contain" />

@@ -1,9 +1,11 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { ClipTitle } from '@/src/components/clips/clip-title.component';
 import { Jpeg } from '@/src/components/clips/jpeg.component';
+import { RowBody } from '@/src/components/clips/row-body.component';
 import { Icon } from '@/src/components/ui/icon';
-import { ListRow } from '@/src/components/ui/list-row';
+import { Pressable } from '@/src/components/ui/pressable';
 import { Text } from '@/src/components/ui/text';
 import { formatExactLength } from '@/src/libs/duration';
 import { formatSize } from '@/src/libs/file-size';
@@ -11,7 +13,7 @@ import { formatMoment } from '@/src/libs/moment';
 import { useClips } from '@/src/store/useClips';
 
 const rowStyle = tva({
-  base: 'gap-3 pr-2',
+  base: 'flex-row items-center gap-1 pr-2',
   variants: { isOpen: { true: 'bg-accent-soft' } },
 });
 
@@ -28,35 +30,39 @@ export const ClipRow = memo(({ id, isOpen, onOpen }: Props) => {
     return null;
   }
   return (
-    <ListRow
+    <Pressable
       testID="clip-row"
-      title={clip.title}
-      titleLines={2}
       aria-current={isOpen}
       accessibilityState={{ selected: isOpen }}
       onPress={() => onOpen(id)}
       className={rowStyle({ isOpen })}
-      picture={
-        <>
-          {isOpen && (
-            <View className="absolute inset-y-3.5 left-0 w-1 rounded-r-full bg-accent-ink" />
-          )}
-          <View className="h-12 w-20 items-center justify-center overflow-hidden rounded-xl bg-ink/10">
+    >
+      {isOpen && (
+        <View className="absolute inset-y-3.5 left-0 w-1 rounded-r-full bg-accent-ink" />
+      )}
+      <RowBody
+        tone="muted"
+        picture={
+          <>
             <Icon name="movie-open-outline" size={24} tone="muted" />
             <Jpeg base64={clip.thumbnailJpegBase64} />
+          </>
+        }
+      >
+        <ClipTitle variant="row" numberOfLines={2}>
+          {clip.title}
+        </ClipTitle>
+        <View className="flex-row flex-wrap items-baseline gap-x-2.5">
+          <Text variant="secondary" tone="ink">
+            {formatExactLength(clip.durationMs)}
+          </Text>
+          <View className="max-w-full flex-row flex-wrap gap-x-2.5">
+            <Text variant="meta">{formatSize(clip.sizeBytes)}</Text>
+            <Text variant="meta">{formatMoment(clip.savedAt)}</Text>
           </View>
-        </>
-      }
-    >
-      <View className="flex-row flex-wrap items-baseline gap-x-2.5">
-        <Text variant="secondary" tone="ink">
-          {formatExactLength(clip.durationMs)}
-        </Text>
-        <View className="max-w-full flex-row flex-wrap gap-x-2.5">
-          <Text variant="meta">{formatSize(clip.sizeBytes)}</Text>
-          <Text variant="meta">{formatMoment(clip.savedAt)}</Text>
         </View>
-      </View>
-    </ListRow>
+      </RowBody>
+      <Icon name="chevron-right" size={24} tone="muted" />
+    </Pressable>
   );
 });

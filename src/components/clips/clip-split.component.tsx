@@ -15,7 +15,7 @@ export function ClipSplit() {
   }
 
   return (
-    <View className="w-full max-w-[1180px] flex-1 flex-row self-center">
+    <View className="w-full max-w-[1080px] flex-1 flex-row self-center">
       <View className="w-[44%] max-w-[460px] py-4 pl-4">
         <ClipList openId={openId} onOpen={setOpenId} />
       </View>

@@ -15,7 +15,7 @@ export const Filmstrip = memo(
       Math.min(LIMITS.framesPerRequest, Math.ceil(width / CELL_WIDTH)),
     );
     return (
-      <View testID="filmstrip" className="flex-1 flex-row bg-accent-soft">
+      <View testID="filmstrip" className="flex-1 flex-row">
         {jpegs.map((jpeg, index) => (
           <View
             key={index}

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { RowBody } from '@/src/components/clips/row-body.component';
 import { IconButton } from '@/src/components/ui/button';
 import { Icon } from '@/src/components/ui/icon';
-import { ListRow } from '@/src/components/ui/list-row';
 import { Spinner } from '@/src/components/ui/spinner';
 import { Text } from '@/src/components/ui/text';
-import { TINTS } from '@/src/components/ui/tint';
 import { CLIP_KIND_NAMES } from '@/src/libs/clip-kinds';
 import { formatMoment } from '@/src/libs/moment';
 import { useSaves } from '@/src/store/useSaves';
@@ -22,7 +21,7 @@ const LOOKS = {
 } as const;
 
 const UNCONFIRMED =
-  "The computer hasn't said whether this was saved. If it was, it will appear here.";
+  "The computer hasn't said whether this was saved. If it was, it will appear in Clips.";
 
 type ShownSave = Save & { state: keyof typeof LOOKS };
 
@@ -39,30 +38,29 @@ export function SaveRow({ save }: { save: ShownSave }) {
   const note = save.state === 'unconfirmed' ? UNCONFIRMED : save.reason;
 
   return (
-    <View testID="save-row">
-      <ListRow
-        title={title}
-        subtitle={`${name} · ${formatMoment(save.startedAt)}`}
-        className="gap-3 pr-1"
-        picture={
-          <View
-            className={`h-12 w-20 items-center justify-center rounded-xl ${TINTS[tone]}`}
-          >
-            {icon ? <Icon name={icon} size={24} tone={tone} /> : <Spinner />}
+    <View testID="save-row" aria-live="polite">
+      <View className="flex-row items-center">
+        <RowBody
+          tone={tone}
+          picture={
+            icon ? <Icon name={icon} size={24} tone={tone} /> : <Spinner />
+          }
+        >
+          <Text variant="row">{title}</Text>
+          <View className="flex-row flex-wrap items-baseline gap-x-2.5">
+            <Text variant="secondary">{name}</Text>
+            <Text variant="meta">{formatMoment(save.startedAt)}</Text>
           </View>
-        }
-        trailing={
-          save.state !== 'saving' && (
-            <IconButton
-              label="Dismiss"
-              icon="close"
-              tone="muted"
-              onPress={() => dismiss(save.id)}
-              className="-ml-3"
-            />
-          )
-        }
-      />
+        </RowBody>
+        {save.state !== 'saving' && (
+          <IconButton
+            label="Dismiss"
+            icon="close"
+            tone="muted"
+            onPress={() => dismiss(save.id)}
+          />
+        )}
+      </View>
       {!!note && (
         <Text variant="secondary" tone="ink" className="-mt-1 px-[18px] pb-3.5">
           {note}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { View, type HostInstance } from 'react-native';
 import type { Clip } from '@/protocol/model.type';
 import { trimProblem } from '@/protocol/trim-range';
 import { ClipLayout } from '@/src/components/clips/clip-layout.component';
@@ -42,6 +42,7 @@ export function TrimEditor({ clip, initialRange, onClose }: Props) {
   const isPending = useIsPending(`trim:${clip.id}`);
   const trim = useSaves(state => state.trim);
   const [draft, setDraft] = useState(newDraft(clip.durationMs, initialRange));
+  const [focusedField, setFocusedField] = useState<HostInstance>();
   const { range, typed } = draft;
   const mistakes = TRIM_EDGES.map(edge => readTyped(draft, edge).mistake);
   const problem = trimProblem(range, clip.durationMs);
@@ -63,6 +64,7 @@ export function TrimEditor({ clip, initialRange, onClose }: Props) {
 
   return (
     <ClipLayout
+      focusedField={focusedField}
       card={
         <>
           <ClipPicture clip={clip} atMs={range[draft.activeEdge]} />
@@ -73,17 +75,16 @@ export function TrimEditor({ clip, initialRange, onClose }: Props) {
             onMove={move}
           />
           <Text
-            role={problem ? 'alert' : undefined}
             variant="label"
             tone={problem ? 'danger' : 'muted'}
             className="px-3 pb-3 text-center short:pb-2"
           >
-            {problem ?? kept}
+            {kept}
           </Text>
         </>
       }
     >
-      <View className="flex-row flex-wrap gap-x-6 gap-y-3">
+      <View className="flex-row flex-wrap gap-x-4 gap-y-3">
         {TRIM_EDGES.map((edge, index) => (
           <TrimField
             key={edge}
@@ -92,10 +93,21 @@ export function TrimEditor({ clip, initialRange, onClose }: Props) {
             mistake={mistakes[index]}
             isDisabled={!isLive}
             onEdit={setDraft}
+            onFocusChange={setFocusedField}
           />
         ))}
       </View>
-      <View className="mt-2 flex-row flex-wrap-reverse gap-3">
+      {!!problem && (
+        <Text
+          role="alert"
+          variant="secondary"
+          tone="danger"
+          className="text-center"
+        >
+          {problem}
+        </Text>
+      )}
+      <View className="mt-1 flex-row flex-wrap-reverse gap-3">
         <Button
           label="Cancel"
           variant="outline"

@@ -1,8 +1,8 @@
 import { memo, useEffect, useState } from 'react';
-import { Platform, View } from 'react-native';
-import { IconButton } from '@/src/components/ui/button';
+import { Platform, View, type HostInstance } from 'react-native';
+import { TextColumn } from '@/src/components/clips/text-column.component';
+import { Button } from '@/src/components/ui/button';
 import { Field } from '@/src/components/ui/field';
-import { Text } from '@/src/components/ui/text';
 import {
   withFieldLeft,
   withMoved,
@@ -13,10 +13,7 @@ import { EDGE_NAMES, TRIM_STEP_MS, type TrimEdge } from '@/src/libs/trim-edges';
 
 const PAUSE_MS = 600;
 
-const NUDGES = [
-  { icon: 'minus', direction: 'earlier', byMs: -TRIM_STEP_MS },
-  { icon: 'plus', direction: 'later', byMs: TRIM_STEP_MS },
-] as const;
+const NUDGES = { '−0.1 s': -TRIM_STEP_MS, '+0.1 s': TRIM_STEP_MS };
 
 /** The number pads have no colon. */
 const KEYBOARD = Platform.select({
@@ -42,11 +39,12 @@ interface Props {
   mistake?: string;
   isDisabled: boolean;
   onEdit(change: (draft: TrimDraft) => TrimDraft): void;
+  onFocusChange(focused: HostInstance | undefined): void;
 }
 
 export const TrimField = memo(
-  ({ edge, text, mistake, isDisabled, onEdit }: Props) => (
-    <View className="shrink grow basis-[260px] flex-row items-start gap-2">
+  ({ edge, text, mistake, isDisabled, onEdit, onFocusChange }: Props) => (
+    <TextColumn className="justify-between gap-2">
       <Field
         label={EDGE_NAMES[edge]}
         value={text}
@@ -58,31 +56,28 @@ export const TrimField = memo(
         autoCorrect={false}
         selectTextOnFocus
         onChangeText={typed => onEdit(draft => withTyped(draft, edge, typed))}
-        onBlur={() => onEdit(draft => withFieldLeft(draft, edge))}
-        className="flex-1"
+        onFocus={event => onFocusChange(event.currentTarget)}
+        onBlur={() => {
+          onFocusChange(undefined);
+          onEdit(draft => withFieldLeft(draft, edge));
+        }}
       />
-      <View className="gap-1.5">
-        <Text aria-hidden variant="secondary" className="text-center">
-          0.1 s
-        </Text>
-        <View className="flex-row gap-2">
-          {NUDGES.map(({ icon, direction, byMs }) => (
-            <IconButton
-              key={icon}
-              label={`${EDGE_NAMES[edge]} 0.1 s ${direction}`}
-              icon={icon}
-              tone="accentInk"
-              isDisabled={isDisabled}
-              onPress={() =>
-                onEdit(draft =>
-                  withMoved(draft, edge, draft.range[edge] + byMs),
-                )
-              }
-              className="h-[50px] w-[50px] rounded-3xl border border-line bg-surface"
-            />
-          ))}
-        </View>
+      <View className="flex-row gap-2">
+        {Object.entries(NUDGES).map(([label, byMs]) => (
+          <Button
+            key={label}
+            label={label}
+            aria-label={`${EDGE_NAMES[edge]} ${label}`}
+            variant="link"
+            size="sm"
+            isDisabled={isDisabled}
+            onPress={() =>
+              onEdit(draft => withMoved(draft, edge, draft.range[edge] + byMs))
+            }
+            className="flex-1 border border-line bg-surface px-0"
+          />
+        ))}
       </View>
-    </View>
+    </TextColumn>
   ),
 );

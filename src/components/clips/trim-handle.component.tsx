@@ -1,5 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -57,6 +57,14 @@ export const TrimHandle = memo(
     const gesture = useHandleDrag(drag);
     const isStart = edge === 'startMs';
 
+    // The button that opened the editor is gone, so the keyboard's focus comes here.
+    const slider = useRef<View>(null);
+    useEffect(() => {
+      if (isStart) {
+        slider.current?.focus();
+      }
+    }, [isStart]);
+
     const reach = useDerivedValue(() => {
       const { startMs, endMs } = drawn.get();
       const half = ((endMs - startMs) * pointsPerMs) / 2;
@@ -79,6 +87,7 @@ export const TrimHandle = memo(
       <Animated.View style={[styles.target, target]}>
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
+            ref={slider}
             accessible
             role="slider"
             tabIndex={isDisabled ? -1 : 0}

@@ -62,15 +62,16 @@ export function TrimTrack({ clip, range, isDisabled, onMove }: Props) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       className={trackStyle({ isDisabled })}
     >
-      <View className="absolute -inset-x-4 inset-y-0 rounded-xl bg-track" />
+      <View className="absolute -inset-x-4 inset-y-0 rounded-xl bg-accent-soft" />
       {width > 0 && (
         <>
           <Filmstrip clip={clip} width={width} />
-          {[before, after].map((cut, index) => (
-            <Animated.View key={index} style={[styles.span, cut]}>
-              <View className="flex-1 bg-scrim/60" />
-            </Animated.View>
-          ))}
+          <Animated.View style={[styles.span, before]}>
+            <View className="-ml-4 flex-1 rounded-l-xl bg-line/70" />
+          </Animated.View>
+          <Animated.View style={[styles.span, after]}>
+            <View className="-mr-4 flex-1 rounded-r-xl bg-line/70" />
+          </Animated.View>
           <Animated.View style={[styles.span, kept]}>
             <View className="-mx-px flex-1 border-y-[3px] border-accent-ink" />
           </Animated.View>

@@ -2,6 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
+import { useState } from 'react';
 import { ClipDetail } from '@/src/components/clips/clip-detail.component';
 import {
   SaveRow,
@@ -10,9 +11,12 @@ import {
 import { Screen } from '@/src/components/layout/screen.component';
 import { Glass } from '@/src/components/ui/glass';
 
-/** This page covers the list, so a trim's progress shows here too. */
+/** This page covers the list, so a trim begun here shows its progress here too. */
 function LatestTrim() {
-  const save = useShownSaves().find(({ kind }) => kind === 'trim');
+  const [openedAt] = useState(() => new Date().toISOString());
+  const save = useShownSaves().find(
+    ({ kind, startedAt }) => kind === 'trim' && startedAt >= openedAt,
+  );
   return (
     save && (
       <Glass>
