@@ -2,7 +2,7 @@ import { delay, noop, once } from 'es-toolkit';
 import type { ObsConnection } from '@/desktop/obs/connection.service';
 import type { Outputs } from '@/desktop/obs/outputs.service';
 import { refusal } from '@/desktop/obs/problems';
-import { withoutTag } from '@/desktop/obs/save-tag';
+import { newTag, playersOwn } from '@/desktop/obs/save-tag';
 
 const PROGRESS_POLL_MS = 50;
 const STUCK_AFTER_MS = 10_000;
@@ -24,10 +24,17 @@ export function createBufferWriter(obs: ObsConnection, outputs: Outputs) {
   }
 
   async function setTag(tag: string) {
-    const { outputName, nameFormat } = runningBuffer();
+    const { outputName, naming } = runningBuffer();
+    const { format, extension } = playersOwn(naming);
+    // OBS would otherwise leave an MP4 copy of the whole buffer beside every clip.
+    const skipsRemux =
+      tag && outputs.facts().profile.autoRemuxes && extension !== 'mov';
     await obs.call('SetOutputSettings', {
       outputName,
-      outputSettings: { format: withoutTag(nameFormat) + tag },
+      outputSettings: {
+        format: format + tag,
+        extension: skipsRemux ? 'mp4' : extension,
+      },
     });
   }
   // If this fails, OBS is gone or its buffer stopped, and either resets the format.
@@ -102,5 +109,5 @@ export function createBufferWriter(obs: ObsConnection, outputs: Outputs) {
     }
   }
 
-  return { write, restoreFormat };
+  return { newTag: () => newTag(runningBuffer().naming), write, restoreFormat };
 }

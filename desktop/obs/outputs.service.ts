@@ -31,7 +31,10 @@ async function readRunningBuffer(obs: ObsConnection) {
   return {
     outputName,
     folder: String(outputSettings.directory),
-    nameFormat: String(outputSettings.format),
+    naming: {
+      format: String(outputSettings.format),
+      extension: String(outputSettings.extension),
+    },
     maxSeconds: Number(outputSettings.max_time_sec),
     /** 0 when there is no size limit. */
     maxMegabytes: Number(outputSettings.max_size_mb),

@@ -3,20 +3,28 @@ import { profileSection } from '@/desktop/obs/profile.service';
 
 const DETOUR_PROFILE = 'ClipPerch set-up';
 
+/** Earlier versions safely remove only the active profile; from this one, that raises a dialog. */
+const REMOVES_INACTIVE_FROM = 31;
+
+const removeDetour = (obs: ObsConnection) =>
+  obs.until(
+    'ProfileListChanged',
+    ({ profiles }) => !profiles.includes(DETOUR_PROFILE),
+    () => obs.call('RemoveProfile', { profileName: DETOUR_PROFILE }),
+  );
+
 /** Returns to the player's profile, also where a crash left OBS on the way. */
 export async function endDetour(obs: ObsConnection) {
-  const { currentProfileName, profiles } = await obs.call('GetProfileList');
-  if (currentProfileName === DETOUR_PROFILE) {
-    const profileName = await profileSection(obs, 'ClipPerch').read('ReturnTo');
-    await obs.call('SetCurrentProfile', { profileName });
+  const { currentProfileName } = await obs.call('GetProfileList');
+  if (currentProfileName !== DETOUR_PROFILE) {
+    return;
   }
-  if (profiles.includes(DETOUR_PROFILE)) {
-    await obs.until(
-      'ProfileListChanged',
-      event => !event.profiles.includes(DETOUR_PROFILE),
-      () => obs.call('RemoveProfile', { profileName: DETOUR_PROFILE }),
-    );
-  }
+  const profileName = await profileSection(obs, 'ClipPerch').read('ReturnTo');
+  const goBack = () => obs.call('SetCurrentProfile', { profileName });
+  const { obsVersion } = await obs.call('GetVersion');
+  await (parseInt(obsVersion, 10) >= REMOVES_INACTIVE_FROM
+    ? goBack().then(() => removeDetour(obs))
+    : removeDetour(obs).then(goBack));
 }
 
 /** OBS builds a newly enabled replay buffer only on loading the profile: leave it and return. */

@@ -64,6 +64,8 @@ export async function readProfile(obs: ObsConnection) {
     ),
     fps,
     canSetKeyframes: x264?.text === '',
+    autoRemuxes:
+      (await profileSection(obs, 'Video').read('AutoRemux')) === 'true',
     supportsBuffer: isAdvanced
       ? (await output.read('RecType')) !== 'FFmpeg'
       : (await output.read('RecQuality')) !== 'Lossless',

@@ -10,7 +10,7 @@ import { folderProblem } from '@/desktop/obs/diagnosis';
 import type { Outputs } from '@/desktop/obs/outputs.service';
 import { coalesce } from '@/desktop/obs/pacing';
 import { refusal, refuseOn } from '@/desktop/obs/problems';
-import { newTag, tagOf } from '@/desktop/obs/save-tag';
+import { tagOf } from '@/desktop/obs/save-tag';
 import type { StraySaves } from '@/desktop/obs/stray-saves.service';
 import { Refusal } from '@/protocol/computer/refusal';
 
@@ -38,12 +38,12 @@ export async function openReplays(
 
   function sweep() {
     const { buffer, profile } = outputs.facts();
-    void strays.sweep(buffer ?? profile);
+    void strays.sweep((buffer ?? profile).folder, buffer?.naming.format);
   }
 
   /** False when a hotkey's save got in first. */
   async function saveFor(taps: Tap[]) {
-    const tag = newTag();
+    const tag = writer.newTag();
     let announcements = 0;
     const stopCounting = obs.on('ReplayBufferSaved', ({ savedReplayPath }) => {
       announcements += Number(tagOf(savedReplayPath) === tag);
@@ -103,7 +103,7 @@ export async function openReplays(
   obs.on('ReplayBufferSaved', ({ savedReplayPath: file }) =>
     tagOf(file) ? strays.consider(file) : adopt(file),
   );
-  if (tagOf(outputs.facts().buffer?.nameFormat ?? '')) {
+  if (tagOf(outputs.facts().buffer?.naming.format ?? '')) {
     await writer.restoreFormat();
   }
   sweep();

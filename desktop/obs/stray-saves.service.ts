@@ -45,13 +45,7 @@ export function createStraySaves(library: ClipLibrary) {
   return {
     awaitedTags,
     consider,
-    async sweep({
-      folder,
-      nameFormat = '',
-    }: {
-      folder: string;
-      nameFormat?: string;
-    }) {
+    async sweep(folder: string, nameFormat = '') {
       const recursive = /[/\\]/.test(nameFormat);
       const names = await readdir(folder, { recursive }).catch(() => []);
       names.forEach(name => consider(path.join(folder, name)));

@@ -126,21 +126,23 @@ test('a name left in OBS by a killed companion overwrites nothing, and is put ri
   phone,
 }) => {
   const outputName = 'Replay Buffer';
-  const readFormat = async () =>
-    (await obs.client.call('GetOutputSettings', { outputName })).outputSettings
-      .format;
-  const format = await readFormat();
+  const readNaming = async () =>
+    (await obs.client.call('GetOutputSettings', { outputName })).outputSettings;
+  const naming = await readNaming();
   await companion.kill();
   await obs.client.call('SetOutputSettings', {
     outputName,
-    outputSettings: { format: format + newTag() },
+    outputSettings: {
+      format: naming.format + newTag(naming),
+      extension: 'mp4',
+    },
   });
   await obs.untilBuffered(1);
   await expectTwoHotkeySavesToGiveTwoFiles(obs);
 
   await companion.open();
   await playerWith(await companion.connect(phone.token), obs).seesClips(2);
-  expect(await readFormat()).toBe(format);
+  expect(await readNaming()).toEqual(naming);
 });
 
 test('a frozen OBS is reported and commands are still answered', async ({

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, playerWith, test } from './fixtures';
 import { probe, readSpan, readTones } from './rig/footage';
@@ -75,6 +76,23 @@ test('ten rapid saves from two phones give ten distinct playable clips', async (
   }
   await Promise.all(players.map(each => each.seesClips(10)));
   await expect.poll(obs.files).toHaveLength(10);
+});
+
+test.describe('with automatic remuxing', () => {
+  test.use({ obsOptions: { profile: { Video: { AutoRemux: true } } } });
+
+  test('a replay leaves no copy of the whole buffer', async ({
+    obs,
+    player,
+  }) => {
+    await obs.untilBuffered(2);
+    const announced = once(obs.client, 'ReplayBufferSaved');
+    const save = await player.save(1);
+
+    expect((await announced)[0].savedReplayPath).toMatch(/\.mp4$/);
+    await expectWindow(save, 1);
+    await expect.poll(obs.files).toEqual([save.file]);
+  });
 });
 
 test.describe('on a slow disk', () => {

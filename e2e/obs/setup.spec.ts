@@ -1,4 +1,4 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { expect, playerWith, test } from './fixtures';
@@ -44,6 +44,9 @@ test.describe('on a stock profile', () => {
     const { file, tappedAt } = await player.save();
     expect((await readSpan(file)).to).toBeAbout(tappedAt);
     expect(profileText(obs)).toContain('RecRBTime=330');
+    expect(readdirSync(path.join(obs.configDir, 'basic/profiles'))).toEqual([
+      'Gaming',
+    ]);
     expect(await fixesOffered(companion)).toEqual([]);
   });
 });
