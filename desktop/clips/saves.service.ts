@@ -8,6 +8,9 @@ import { measure } from '@/desktop/clips/inspect';
 import type { SaveRequest, SaveTicket } from '@/desktop/clips/library.type';
 import type { LibraryParts } from '@/desktop/clips/parts.type';
 
+/** Starting a program blocks this one for a moment, so the request to save goes out first. */
+const RECORDER_HEAD_START_MS = 25;
+
 /** Hands out tickets, and sees that each ends in exactly one outcome. */
 export function createSaves(parts: LibraryParts) {
   const { catalog, cutter, ffmpeg, session } = parts;
@@ -67,13 +70,13 @@ export function createSaves(parts: LibraryParts) {
     openTickets.add(ticket);
     catalog.announceSaving(request);
     if (requestId !== null && kind !== 'session') {
-      // The caller asks the recorder to save first. Its folder is most likely the last one.
-      setImmediate(() => {
+      // The recorder's folder is most likely the last one.
+      setTimeout(() => {
         const [folder] = session.folders();
         if (folder && !outcome) {
           cutter.standBy(folder);
         }
-      });
+      }, RECORDER_HEAD_START_MS);
     }
     return ticket;
   }
