@@ -12,10 +12,9 @@ import { Screen } from '@/src/components/layout/screen.component';
 import { Glass } from '@/src/components/ui/glass';
 
 /** This page covers the list, so a trim begun here shows its progress here too. */
-function LatestTrim() {
-  const [openedAt] = useState(() => new Date().toISOString());
+function LatestTrim({ since }: { since: string }) {
   const save = useShownSaves().find(
-    ({ kind, startedAt }) => kind === 'trim' && startedAt >= openedAt,
+    ({ kind, startedAt }) => kind === 'trim' && startedAt >= since,
   );
   return (
     save && (
@@ -31,10 +30,11 @@ export function ClipDetailPage({
 }: StaticScreenProps<{ clipId: string }>) {
   const { goBack } = useNavigation();
   const { clipId } = route.params;
+  const [openedAt] = useState(() => new Date().toISOString());
   return (
     <Screen title="Clip detail" onBack={goBack}>
       <ClipDetail key={clipId} clipId={clipId} onGone={goBack}>
-        <LatestTrim />
+        <LatestTrim since={openedAt} />
       </ClipDetail>
     </Screen>
   );
