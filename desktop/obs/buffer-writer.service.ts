@@ -26,14 +26,13 @@ export function createBufferWriter(obs: ObsConnection, outputs: Outputs) {
   async function setTag(tag: string) {
     const { outputName, naming } = runningBuffer();
     const { format, extension } = playersOwn(naming);
-    // OBS would otherwise leave an MP4 copy of the whole buffer beside every clip.
-    const skipsRemux =
-      tag && outputs.facts().profile.autoRemuxes && extension !== 'mov';
+    // OBS writes MP4 faster than MKV, and its automatic remuxing makes no copy of one.
+    const asMp4 = tag && outputs.facts().profile.fitsMp4;
     await obs.call('SetOutputSettings', {
       outputName,
       outputSettings: {
         format: format + tag,
-        extension: skipsRemux ? 'mp4' : extension,
+        extension: asMp4 ? 'mp4' : extension,
       },
     });
   }

@@ -6,6 +6,7 @@ import {
 } from '@/desktop/obs/connection.service';
 import { folderProblem, setupProblem } from '@/desktop/obs/diagnosis';
 import type { Outputs } from '@/desktop/obs/outputs.service';
+import { coalesce } from '@/desktop/obs/pacing';
 import { refuseOn } from '@/desktop/obs/problems';
 import { reloadProfile } from '@/desktop/obs/profile-reload.service';
 import { profileSection, type ObsProfile } from '@/desktop/obs/profile.service';
@@ -42,14 +43,14 @@ export function createConfiguration(
   const startProblem = () =>
     setupProblem(outputs.facts()) ?? folderProblem(outputs.facts());
 
-  async function startBuffer() {
+  const startBuffer = coalesce(async () => {
     await outputs.refresh();
     refuseOn(isChanging && 'reconfiguring');
     if (!outputs.facts().buffer) {
       refuseOn(startProblem());
       await switchBuffer('STARTED');
     }
-  }
+  });
 
   /** With any output running, OBS would take a new profile's name but not its settings. */
   async function refuseUnlessIdle() {

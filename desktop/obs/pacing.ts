@@ -1,13 +1,13 @@
 import { noop } from 'es-toolkit';
 import PQueue from 'p-queue';
 
-/** Runs one read at a time. Each caller gets a read that began after its call. */
-export function coalesce(read: () => Promise<void>): () => Promise<void> {
+/** Runs `work` once at a time. Each caller gets a run that began after its call. */
+export function coalesce(work: () => Promise<void>): () => Promise<void> {
   const queue = new PQueue({ concurrency: 1 });
   let latest = Promise.resolve();
   return () => {
     if (queue.size === 0) {
-      latest = queue.add(read);
+      latest = queue.add(work);
       // An event handler has nobody to tell, and the next event or poll reads again.
       latest.catch(noop);
     }

@@ -52,6 +52,10 @@ export async function readProfile(obs: ObsConnection) {
   const output = profileSection(obs, outputSection);
   const x264 = isAdvanced ? null : await readX264Options(obs);
   const keyint = x264?.inUse && /(?:^|\s)keyint=(\d+)/.exec(x264.text)?.[1];
+  const encoders = [
+    await output.read('RecEncoder'),
+    await output.read('RecAudioEncoder'),
+  ];
 
   return {
     name: currentProfileName,
@@ -64,8 +68,7 @@ export async function readProfile(obs: ObsConnection) {
     ),
     fps,
     canSetKeyframes: x264?.text === '',
-    autoRemuxes:
-      (await profileSection(obs, 'Video').read('AutoRemux')) === 'true',
+    fitsMp4: !encoders.some(id => /prores|pcm|flac/i.test(id)),
     supportsBuffer: isAdvanced
       ? (await output.read('RecType')) !== 'FFmpeg'
       : (await output.read('RecQuality')) !== 'Lossless',
