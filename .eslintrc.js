@@ -1,7 +1,10 @@
 const { builtinModules } = require('node:module');
 
 const missingOnHermes = [
+  'AbortSignal',
   'Buffer',
+  'DOMException',
+  'FinalizationRegistry',
   'Intl',
   'TextDecoder',
   'URL',
@@ -16,7 +19,8 @@ const missingOnHermes = [
 
 const methodsMissingOnHermes = [
   'toSorted',
-  'withResolvers',
+  'fromAsync',
+  'groupBy',
   'throwIfAborted',
 ].map(property => ({ property, message: 'Missing on Hermes.' }));
 

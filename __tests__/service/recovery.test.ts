@@ -105,7 +105,7 @@ test('an unencrypted pairing asks once before its token goes to a new address', 
     ]),
   );
   state.connection.answerNewAddress(false);
-  await sleep(400);
+  await sleep(800);
   announce(refused);
   expect(state.connection.newAddresses).toEqual([]);
 

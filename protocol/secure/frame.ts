@@ -8,7 +8,6 @@ export const PROLOGUE = utf8ToBytes('ClipPerch link 1');
 const NOISE_MESSAGE_BYTES = 65_535;
 const DATA_CHARS = (NOISE_MESSAGE_BYTES / 3) * 4;
 const ENVELOPE_CHARS = 100;
-const BASE64 = /^[A-Za-z0-9+/]+={0,2}$/;
 
 /** `noise.pair` opens NN and `noise.resume` opens NNpsk0. */
 type FrameType = 'noise.pair' | 'noise.resume' | 'noise.reply' | 'noise.data';
@@ -24,11 +23,7 @@ export function encodeFrame(type: FrameType, message: Uint8Array): string {
 export function decodeFrame(type: FrameType, text: string): Uint8Array {
   const envelope = parseEnvelope(text, DATA_CHARS + ENVELOPE_CHARS);
   const data = envelope?.type === type && envelope.payload.data;
-  if (
-    typeof data !== 'string' ||
-    data.length > DATA_CHARS ||
-    !BASE64.test(data)
-  ) {
+  if (typeof data !== 'string' || data.length > DATA_CHARS) {
     throw new Error(`Expected ${type}`);
   }
   return base64.toByteArray(data);

@@ -8,7 +8,7 @@ import type { DiscoveryEvent } from '@/src/types/platform.type';
 // A platform resolves each service once a scan, so only a new scan finds a new address.
 const RESCAN_MS = 15_000;
 // What a new scan reports this quickly comes from a cache, and is no sign of life.
-const CACHE_ECHO_MS = 300;
+const CACHE_ECHO_MS = 700;
 
 /** Keeps the list of sightings fresh until stopped. `onNews` hears of each sign of life. */
 export function browse(onNews: (sighting: Sighting) => void): Unsubscribe {

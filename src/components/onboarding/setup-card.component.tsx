@@ -10,7 +10,7 @@ const STEPS = [
   },
   {
     title: 'Tap your computer',
-    detail: 'It appears here when both are on one network.',
+    detail: 'It appears here, on the same Wi-Fi.',
   },
   {
     title: 'Check the code and approve',

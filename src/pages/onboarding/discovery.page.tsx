@@ -15,7 +15,7 @@ export function DiscoveryPage() {
   const enterDemo = useDemo(state => state.enter);
   const { width, height } = useWindowDimensions();
   const wide = useBreakpoints().deck && width > height;
-  const brand = <Brand caption="Save the moment without leaving the game." />;
+  const brand = <Brand caption="Save the moment. Keep playing." />;
 
   return (
     <Screen className="w-full max-w-[560px] self-center wide:max-w-[1000px] wide:flex-row-reverse">
@@ -35,7 +35,7 @@ export function DiscoveryPage() {
         <Nearby />
         <SetupCard />
       </ScrollView>
-      <View className="justify-center gap-5 px-6 pb-4 pt-3 wide:w-[42%] wide:pr-2">
+      <View className="justify-center gap-5 border-t border-ink/10 px-6 pb-4 pt-3 deck:border-t-0 wide:w-[42%] wide:pr-2">
         {wide && brand}
         <Button
           label="Try without a computer"

@@ -37,7 +37,7 @@ export function SettingsPage() {
         <SwitchRow
           icon="vibrate"
           title="Haptics"
-          subtitle="Buzz when a clip saves or fails"
+          subtitle="Feel each save land"
           value={hapticsOn}
           onChange={on => update({ hapticsOn: on })}
         />
@@ -50,7 +50,7 @@ export function SettingsPage() {
           subtitle={
             demo
               ? 'Leaving puts these settings back'
-              : 'Try every control on sample data'
+              : 'Try it with sample data'
           }
           value={demo}
           onChange={on => (on ? enterDemo() : exitDemo())}
