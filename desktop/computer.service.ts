@@ -8,6 +8,7 @@ import type {
   DesktopEngine,
 } from '@/desktop/companion.type';
 import { FieldRefusal } from '@/desktop/field-refusal';
+import { trackLastSeen } from '@/desktop/last-seen.service';
 import { createPhoneServer } from '@/desktop/network/phone-server.service';
 import type { Stores } from '@/desktop/stores.service';
 import { createGate } from '@/protocol/computer/gate.service';
@@ -38,6 +39,7 @@ export async function startComputer<Engine extends DesktopEngine>(
       write: phones => stores.phones.update({ phones }),
     },
   });
+  const lastSeenWritten = trackLastSeen(gate, stores.lastSeen);
   gate.onChange(changes.emit);
   const server = createPhoneServer({ ...options, gate, identity });
   if (settings().serverOn) {
@@ -72,10 +74,10 @@ export async function startComputer<Engine extends DesktopEngine>(
       const connectedIds = gate.connectedPhoneIds();
       return pairedPhones()
         .filter(phone => !phone.revoked)
-        .map(({ id, name, lastSeenAt }) => ({
+        .map(({ id, name, pairedAt }) => ({
           id,
           name,
-          lastSeenAt,
+          lastSeenAt: stores.lastSeen.read().times[id] ?? pairedAt,
           connected: connectedIds.includes(id),
         }));
     },
@@ -92,7 +94,7 @@ export async function startComputer<Engine extends DesktopEngine>(
     async close() {
       await updates.add(server.switchOff);
       host.close();
-      await engine.close();
+      await Promise.all([engine.close(), lastSeenWritten()]);
     },
   };
 }

@@ -18,16 +18,11 @@ const phoneSchema = Joi.object<PairedPhone>({
   revoked: Joi.boolean().required(),
   // Damage to what is only shown must not cost the pairing.
   name: Joi.string().required().failover('Phone'),
-  pairedAt: storedTime(),
-  lastSeenAt: storedTime(),
-});
-
-function storedTime() {
-  return Joi.string()
+  pairedAt: Joi.string()
     .isoDate()
     .required()
-    .failover(() => new Date().toISOString());
-}
+    .failover(() => new Date().toISOString()),
+});
 
 export type Stores = ReturnType<typeof openStores>;
 
@@ -47,6 +42,15 @@ export function openStores(dataDir: string, defaultName = machineName()) {
       version: 1,
       schema: Joi.object({ phones: Joi.array().items(phoneSchema) }),
       defaults: { phones: [] },
+    }),
+    lastSeen: openStore<{ times: Record<string, string> }>({
+      dataDir,
+      name: 'last-seen',
+      version: 1,
+      schema: Joi.object({
+        times: Joi.object().pattern(Joi.string(), Joi.string().isoDate()),
+      }),
+      defaults: { times: {} },
     }),
     settings: openStore({
       dataDir,

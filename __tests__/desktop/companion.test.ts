@@ -52,7 +52,7 @@ test('damage around a pairing costs neither it nor the id', async () => {
     phones: [
       null,
       { id: 'other', key: 'short' },
-      { ...phone, name: 7, lastSeenAt: 'soon' },
+      { ...phone, name: 7, pairedAt: 'soon' },
     ],
   }));
 

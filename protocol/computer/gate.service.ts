@@ -1,10 +1,6 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { describeComputer } from '@/protocol/computer/description';
-import type {
-  Gate,
-  GateOptions,
-  PairedPhone,
-} from '@/protocol/computer/gate.type';
+import type { Gate, GateOptions } from '@/protocol/computer/gate.type';
 import { greet } from '@/protocol/computer/greeter';
 import { createPairingDesk, decline } from '@/protocol/computer/pairing-desk';
 import { encodeEvent } from '@/protocol/envelope';
@@ -33,16 +29,14 @@ export function createGate({ host, identity, phones }: GateOptions): Gate {
   const changed = createSignal();
   const desk = createPairingDesk(changed.emit);
 
-  function amend(phoneId: string, change: Partial<PairedPhone>) {
+  function revoke(phoneId: string) {
     phones.write(
       phones
         .read()
-        .map(phone => (phone.id === phoneId ? { ...phone, ...change } : phone)),
+        .map(phone =>
+          phone.id === phoneId ? { ...phone, revoked: true } : phone,
+        ),
     );
-  }
-
-  function revoke(phoneId: string) {
-    amend(phoneId, { revoked: true });
     [...visitors]
       .filter(visitor => visitor.phoneId === phoneId)
       .forEach(visitor => deny(visitor.wire));
@@ -65,11 +59,6 @@ export function createGate({ host, identity, phones }: GateOptions): Gate {
     if (!phones.read().some(phone => phone.id === phoneId && !phone.revoked)) {
       return deny(visitor.wire);
     }
-    try {
-      amend(phoneId, { lastSeenAt: new Date().toISOString() });
-    } catch {
-      // A full disk must not lock out the phone that would show the warning.
-    }
     letIn(visitor, phoneId);
   }
 
@@ -86,13 +75,11 @@ export function createGate({ host, identity, phones }: GateOptions): Gate {
       .filter(phone => phone.revoked)
       .slice(-LIMITS.pairedPhones);
     const token = newSecret();
-    const now = new Date().toISOString();
     const phone = {
       id: randomId(),
       name,
       key: bytesToHex(digestOf(token)),
-      pairedAt: now,
-      lastSeenAt: now,
+      pairedAt: new Date().toISOString(),
       revoked: false,
     };
     try {

@@ -7,7 +7,6 @@ export interface PairedPhone {
   /** SHA-256 of the phone's token, in hex. It keys the link, so it is a secret. */
   key: string;
   pairedAt: string;
-  lastSeenAt: string;
   /** A revoked key is kept only to tell its phone so from inside the link. */
   revoked: boolean;
 }
