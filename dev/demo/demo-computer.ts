@@ -7,18 +7,10 @@ import { createSampleEngine } from '@/dev/demo/sample-engine';
 /** The computer behind "Try without a computer". It lives in the phone's memory. */
 export function startDemoComputer(): DemoComputer {
   const host = createCaptureHost(createSampleEngine(), DEFAULT_THEME);
-  let running = true;
-
   return {
     name: 'Demo PC',
-    createTransport: () =>
-      createMemoryTransport(wire =>
-        running ? host.attach(wire) : wire.close(),
-      ),
-    setTheme: theme => host.setTheme(theme),
-    stop() {
-      running = false;
-      host.close();
-    },
+    createTransport: () => createMemoryTransport(host.attach),
+    setTheme: host.setTheme,
+    stop: host.close,
   };
 }

@@ -1,5 +1,5 @@
 import type { CompanionTransport, Wire } from '@/protocol/transport.type';
-import { createWire } from '@/protocol/wire';
+import { createTransport, createWire } from '@/protocol/wire';
 
 /** Long enough for a button to be seen waiting for its acknowledgement. */
 const COMMAND_DELAY_MS = 80;
@@ -8,40 +8,16 @@ const COMMAND_DELAY_MS = 80;
 export function createMemoryTransport(
   accept: (wire: Wire) => void,
 ): CompanionTransport {
-  const inFlight = new Set<ReturnType<typeof setTimeout>>();
-  let ended = false;
-
-  const phone = createWire({
-    send(text) {
-      const timer = setTimeout(() => {
-        inFlight.delete(timer);
-        computer.deliver(text);
-      }, COMMAND_DELAY_MS);
-      inFlight.add(timer);
-    },
-    close() {
-      ended = true;
-      inFlight.forEach(timer => clearTimeout(timer));
-      computer.wire.close();
-    },
+  return createTransport(phone => {
+    const computer = createWire({
+      send: text => queueMicrotask(() => phone.deliver(text)),
+      close: phone.end,
+    });
+    phone.opened();
+    accept(computer.wire);
+    return {
+      send: text => setTimeout(() => computer.deliver(text), COMMAND_DELAY_MS),
+      close: () => computer.wire.close(),
+    };
   });
-  const computer = createWire({
-    send(text) {
-      queueMicrotask(() => phone.deliver(text));
-    },
-    close() {
-      phone.wire.close();
-    },
-  });
-
-  return {
-    ...phone.wire,
-    async connect() {
-      if (ended) {
-        throw new Error('The connection has ended');
-      }
-      // As on a socket, nothing arrives until the caller has seen it open.
-      inFlight.add(setTimeout(() => accept(computer.wire), 0));
-    },
-  };
 }

@@ -57,7 +57,7 @@ export function addClip(state: SampleState, draft: ClipDraft): Clip {
     id,
     sizeBytes: Math.round(facts.durationMs * bytesPerMs),
     savedAt: new Date().toISOString(),
-    thumbnailJpegBase64: pictureAt(footage, scatter(take)),
+    thumbnailJpegBase64: pictureAt(footage, 0.5),
     state: 'saved',
     requestId: null,
     ...facts,
