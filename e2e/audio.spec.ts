@@ -17,6 +17,16 @@ const expectVolume = (page: Page, volume: number) =>
     String(volume),
   );
 
+const litWidthOf = (page: Page, source: string) => () =>
+  group(page, source)
+    .getByTestId('level-meter')
+    .evaluate(row =>
+      Math.round(
+        row.lastElementChild!.getBoundingClientRect().right -
+          row.getBoundingClientRect().left,
+      ),
+    );
+
 /** Drags the game's thumb to the middle, and keeps hold of it. */
 async function dragToHalf(page: Page) {
   const { x, y, width, height } = (await slider(
@@ -109,14 +119,7 @@ test.describe('with the companion', () => {
   test('levels move the meters without a render, and a muted source falls to nothing', async ({
     page,
   }) => {
-    const lamps = group(page, 'Game').getByTestId('level-meter');
-    const litWidth = () =>
-      lamps.evaluate(row =>
-        Math.round(
-          row.lastElementChild!.getBoundingClientRect().right -
-            row.getBoundingClientRect().left,
-        ),
-      );
+    const litWidth = litWidthOf(page, 'Game');
     await expect.poll(litWidth).toBeGreaterThan(0);
 
     await expect(async () => {
@@ -191,6 +194,34 @@ test('a desktop that lists no sources gets the master rows and the empty state',
   await expect(toggle(page, 'Microphone')).not.toBeChecked();
   await expect(toggle(page, 'System audio')).toBeChecked();
   expect(computer.payloadsOf('audio.mic')).toEqual([{ on: false }]);
+});
+
+test('a level meter moves only while its row is on screen', async ({
+  app,
+  page,
+  sampleComputer,
+}) => {
+  const computer = await sampleComputer({ audioApps: 8 });
+  await app.openPaired(computer);
+  await app.goToTab('Audio');
+  const lastLit = litWidthOf(page, 'App 8');
+  await expect.poll(litWidthOf(page, 'App 1')).toBeGreaterThan(0);
+  await expect(group(page, 'App 8')).toBeAttached();
+  await page.waitForTimeout(400);
+  expect(await lastLit()).toBe(0);
+
+  await group(page, 'App 8').scrollIntoViewIfNeeded();
+  await expect.poll(lastLit).toBeGreaterThan(0);
+
+  await app.goToTab('Home');
+  const [source] = computer.status().audioSources.slice(-1);
+  computer.setStatus({
+    micOn: false,
+    audioSources: [{ ...source, id: 'late', name: 'Latecomer' }],
+  });
+  await expect(toggle(page, 'Microphone')).not.toBeChecked();
+  await app.goToTab('Audio');
+  await expect.poll(litWidthOf(page, 'Latecomer')).toBeGreaterThan(0);
 });
 
 test('of a hundred applications only those near the view are built, and the last can be reached', async ({

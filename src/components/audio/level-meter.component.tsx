@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Line, Svg } from 'react-native-svg';
 import { TIMINGS } from '@/protocol/limits';
+import { useSourcesInView } from '@/src/components/audio/useSourcesInView';
 import { levelOf } from '@/src/libs/meters';
 import { usePalette } from '@/src/providers/theme.provider';
 import { useMixer } from '@/src/store/useMixer';
@@ -32,7 +33,8 @@ export const LevelMeter = memo(({ sourceId }: { sourceId: string }) => {
   useEffect(() => {
     let shown = 0;
     return useMixer.subscribe(({ peaks }) => {
-      const level = levelOf(peaks[sourceId]);
+      const isInView = useSourcesInView.getState().ids.includes(sourceId);
+      const level = isInView ? levelOf(peaks[sourceId]) : 0;
       if (level !== shown) {
         shown = level;
         unlitPercent.set(withTiming(100 - level * 100, GLIDE));

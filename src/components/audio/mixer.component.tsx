@@ -1,8 +1,13 @@
 import { partition } from 'es-toolkit';
-import { FlatList, type ListRenderItemInfo } from 'react-native';
+import {
+  FlatList,
+  type ListRenderItemInfo,
+  type ViewToken,
+} from 'react-native';
 import type { AudioSource } from '@/protocol/model.type';
 import { MasterRows } from '@/src/components/audio/master-rows.component';
 import { SourceRow } from '@/src/components/audio/source-row.component';
+import { useSourcesInView } from '@/src/components/audio/useSourcesInView';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { Text } from '@/src/components/ui/text';
 import { useStatus } from '@/src/store/useStatus';
@@ -24,6 +29,13 @@ const renderLine = ({ item }: ListRenderItemInfo<Line>) =>
   ) : (
     <SourceRow {...item} />
   );
+
+const noteInView = ({ viewableItems }: { viewableItems: ViewToken<Line>[] }) =>
+  useSourcesInView.setState({
+    ids: viewableItems.flatMap(({ item }) =>
+      typeof item === 'string' ? [] : item.id,
+    ),
+  });
 
 function NoApps() {
   return (
@@ -47,6 +59,7 @@ export function Mixer() {
       renderItem={renderLine}
       initialNumToRender={6}
       windowSize={3}
+      onViewableItemsChanged={noteInView}
       ListHeaderComponent={MasterRows}
       ListFooterComponent={apps.length === 0 ? NoApps : undefined}
       ListFooterComponentClassName="grow"
