@@ -96,6 +96,19 @@ test('gives up a socket that does not open in 5 s', async () => {
   expect(computer.sockets).toMatchObject([{ closed: true }, { closed: false }]);
 });
 
+test("a new scan's echo of a known computer is no news, but an announcement right after it is", async () => {
+  const { computer, remote } = await launchScripted();
+  remote.announce(record());
+  await pass(14_900);
+  await computer.drop();
+  const dialled = computer.sockets.length;
+  await pass(200);
+  expect(computer.sockets).toHaveLength(dialled);
+  remote.announce(record());
+  await pass();
+  expect(computer.sockets).toHaveLength(dialled + 1);
+});
+
 test.each([0, 700, 4000, 5500, 9000, 12_500])(
   'after a night, dials within 0.5 s of discovery, %i ms into a cycle',
   async offset => {

@@ -7,7 +7,7 @@ import type { DiscoveryEvent } from '@/src/types/platform.type';
 
 // A platform resolves each service once a scan, so only a new scan finds a new address.
 const RESCAN_MS = 15_000;
-// What a new scan reports this quickly comes from a cache, and is no sign of life.
+// What a new scan first reports this quickly comes from a cache, and is no sign of life.
 const CACHE_ECHO_MS = 700;
 
 /** Keeps the list of sightings fresh until stopped. `onNews` hears of each sign of life. */
@@ -26,8 +26,11 @@ export function browse(onNews: (sighting: Sighting) => void): Unsubscribe {
       if (!sighting) {
         return;
       }
+      const isEcho =
+        !reported.has(sighting.instance) &&
+        performance.now() - startedAt <= CACHE_ECHO_MS;
       reported.add(sighting.instance);
-      if (see(sighting) || performance.now() - startedAt > CACHE_ECHO_MS) {
+      if (see(sighting) || !isEcho) {
         onNews(sighting);
       }
     }
