@@ -62,7 +62,7 @@ export async function findCaptures(
 }
 
 /** Reads X11's "Screen DP-1 (2560x1440 @ 0,0)" and Windows' "DELL U2720Q: 3840x2160 @ 0,0". */
-export function parseDisplayLabel(label: string): Omit<Display, 'id'> {
+function parseDisplayLabel(label: string): Omit<Display, 'id'> {
   const [, name, width = 0, height = 0] =
     /^(.*?)[:\s(]*(\d+)x(\d+) @/.exec(label) ?? [];
   return { name: name || label, width: Number(width), height: Number(height) };

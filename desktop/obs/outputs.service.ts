@@ -10,7 +10,6 @@ import { readProfile } from '@/desktop/obs/profile.service';
 const SILENT_AFTER_MS = 3000;
 const STALLED_AFTER_MS = 3000;
 
-export type RunningBuffer = NonNullable<Setup['buffer']>;
 export type OutputFacts = ReturnType<Outputs['facts']>;
 export type Outputs = Awaited<ReturnType<typeof watchOutputs>>;
 type Setup = Awaited<ReturnType<typeof readSetup>>;

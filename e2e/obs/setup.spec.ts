@@ -85,6 +85,26 @@ test.describe('with the buffer stopped', () => {
   });
 });
 
+test.describe('with default keyframes', () => {
+  test.use({ obsOptions: { defaultKeyframes: true } });
+
+  test('their fix lets a short recording hold footage', async ({
+    obs,
+    companion,
+    player,
+  }) => {
+    expect(await fixesOffered(companion)).toEqual(['keyframes']);
+    expect(await companion.act('fix', { id: 'keyframes' })).toBeNull();
+    expect(await fixesOffered(companion)).toEqual([]);
+
+    await obs.untilBuffered(0.5);
+    await player.command('record.start');
+    await obs.untilBuffered(4);
+    const { clip } = await player.saved(await player.command('record.stop'));
+    expect(clip.durationMs).toBeGreaterThan(1000);
+  });
+});
+
 test.describe('with a short buffer', () => {
   test.use({ obsOptions: { bufferSeconds: 4 } });
 
