@@ -56,6 +56,10 @@ module.exports = {
   },
   overrides: [
     {
+      files: '*.mjs',
+      parserOptions: { sourceType: 'module', ecmaVersion: 2022 },
+    },
+    {
       files: ['*.ts', '*.mts', '*.tsx'],
       parser: '@typescript-eslint/parser',
       plugins: ['@typescript-eslint'],
@@ -84,7 +88,10 @@ module.exports = {
     {
       files: ['__tests__/**', 'e2e/**'],
       env: { browser: true, node: true, jest: true },
+      globals: { NodeJS: 'readonly' },
       rules: {
+        // Tests are not type-checked, so nothing else would notice a missing import.
+        'no-undef': 'error',
         'jest/no-disabled-tests': 'error',
         'jest/no-focused-tests': 'error',
       },

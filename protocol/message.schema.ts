@@ -23,6 +23,7 @@ import {
   requestIdSchema,
   secondsSchema,
   sentenceSchema,
+  sessionIdSchema,
   volumeSchema,
 } from '@/protocol/model.schema';
 import { CLIP_KINDS } from '@/protocol/vocabulary';
@@ -32,9 +33,10 @@ export type SchemasOf<Map> = {
 };
 
 export const envelopeSchema = Joi.object<Envelope>({
-  id: idSchema.empty(['', null]),
+  // An id or a payload of another kind is as good as none.
+  id: idSchema.empty(['', null, Joi.number()]),
   type: idSchema.required(),
-  payload: Joi.object().empty(null).default({}),
+  payload: Joi.object().empty([null, true]).default({}),
 }).required();
 
 /** The typed message, or undefined when its type is unknown or its payload is bad. */
@@ -133,13 +135,16 @@ export const eventSchemas: SchemasOf<Omit<EventMap, 'status' | 'ack'>> = {
   theme: receivedThemeSchema,
   clips: Joi.object({
     list: listOf(clipSchema, clip => clip.id, LIMITS.clipEntries).required(),
-    sessionId: idSchema.allow(null),
+    sessionId: sessionIdSchema,
   }),
   'clip.saving': Joi.object({ requestId: requestIdSchema, kind: outcomeKind }),
   'clip.saved': Joi.object({
     clip: clipSchema.required(),
     requestId: requestIdSchema,
-  }),
+  }).custom((saved, { original }) => ({
+    ...saved,
+    kind: accept(outcomeKind, original.clip.kind),
+  })),
   'clip.failed': Joi.object({
     reason: sentenceSchema.required().failover('The computer gave no reason'),
     requestId: requestIdSchema,

@@ -53,7 +53,8 @@ export interface EventMap {
   theme: Theme;
   clips: { list: Clip[]; sessionId?: string | null };
   'clip.saving': { requestId?: string | null; kind?: ClipKind };
-  'clip.saved': { clip: Clip; requestId?: string | null };
+  /** On receipt, `kind` is the clip's own, unless it had none that we know. */
+  'clip.saved': { clip: Clip; requestId?: string | null; kind?: ClipKind };
   'clip.failed': { reason: string; requestId?: string | null; kind?: ClipKind };
   'clip.removed': { id: string };
   /** Follows the command's acknowledgement; `frames` lacks any that could not be read. */

@@ -31,17 +31,31 @@ export const sentenceSchema = Joi.string()
   .max(LIMITS.sentenceChars)
   .truncate();
 export const requestIdSchema = idSchema.allow(null);
+export const sessionIdSchema = Joi.alternatives(
+  idSchema,
+  Joi.number().custom(String),
+).allow(null);
 export const clipKindSchema = Joi.valid(...CLIP_KINDS);
 export const jpegSchema = Joi.string()
   .max(LIMITS.thumbnailChars)
+  .replace(/[\r\n]/g, '')
   .pattern(/^[A-Za-z0-9+/]+={0,2}$/);
 
-export const timeSchema = Joi.string()
-  .max(40)
-  .pattern(/^\d{4}-\d\d-\d\d/)
-  .custom((time, helpers) =>
-    Number.isNaN(Date.parse(time)) ? helpers.error('any.invalid') : time,
-  );
+/** ISO 8601. A Unix time, in seconds or milliseconds, is turned into it. */
+export const timeSchema = Joi.alternatives(
+  Joi.string()
+    .max(40)
+    .pattern(/^\d{4}-\d\d-\d\d/)
+    .custom((time, helpers) =>
+      Number.isNaN(Date.parse(time)) ? helpers.error('any.invalid') : time,
+    ),
+  ...[1000, 1].map(msPerUnit =>
+    Joi.number()
+      .min(Date.UTC(2000, 0) / msPerUnit)
+      .max(Date.UTC(2200, 0) / msPerUnit)
+      .custom(time => new Date(time * msPerUnit).toISOString()),
+  ),
+);
 
 export const amountSchema = (max: number) =>
   Joi.number().strict().min(0).max(max);
@@ -114,7 +128,9 @@ export const clipSchema = Joi.object<Clip>({
   sizeBytes: amountSchema(PETABYTE).required(),
   savedAt: timeSchema.required(),
   thumbnailJpegBase64: jpegSchema.allow(null).default(null).failover(null),
-  state: Joi.valid(...CLIP_STATES).default('saved'),
+  state: Joi.valid(...CLIP_STATES)
+    .empty(null)
+    .default('saved'),
   requestId: requestIdSchema,
   reason: sentenceSchema.empty(['', null]),
 });
@@ -153,7 +169,7 @@ export const statusFieldSchemas: Record<keyof Status | 'now', Joi.Schema> = {
     muted: flagSchema.required(),
     audible: flagSchema,
   }),
-  sessionId: idSchema.allow(null),
+  sessionId: sessionIdSchema,
   features: idList,
   warnings: listOf(
     Joi.object({

@@ -105,7 +105,9 @@ export function createTransport(
           void Promise.resolve().then(events.end);
         }
       }
-      return opening;
+      return state === 'ended'
+        ? Promise.reject(new Error('The connection has ended'))
+        : opening;
     },
   };
 }

@@ -1,5 +1,10 @@
 import { state } from '@/__tests__/support/remote';
-import { clip, launchConnected, pass } from '@/__tests__/support/scripted';
+import {
+  clip,
+  launchConnected,
+  launchScripted,
+  pass,
+} from '@/__tests__/support/scripted';
 
 const rows = () => state.saves.saves.map(save => save.state);
 
@@ -214,4 +219,88 @@ test('a clip is removed only once its deletion is acknowledged, and a late thumb
     clip: clip('a', { thumbnailJpegBase64: 'AAAA' }),
   });
   expect([state.clips.ids, remote.haptics]).toEqual([[], ['success']]);
+});
+
+describe('with a desktop that has its own habits', () => {
+  const justNow = () => ({ savedAt: new Date().toISOString() });
+
+  test('an id used again is a new clip', async () => {
+    const { computer, remote } = await launchConnected();
+    await computer.emit('clip.saved', { clip: clip('1') });
+    await reconnect(computer, []);
+    await computer.emit('clip.saved', { clip: clip('1') });
+    void state.clips.remove('1');
+    await computer.answer();
+    await computer.emit('clip.saved', { clip: clip('1', justNow()) });
+    expect([state.clips.ids, remote.haptics.length]).toEqual([['1'], 3]);
+  });
+
+  test('a first list that comes only with the first save does not cost the cue', async () => {
+    const { computer, remote } = await launchScripted();
+    await computer.connect();
+    void state.saves.quickReplay();
+    await computer.emit('clips', { list: [clip('a', justNow())] });
+    await computer.answer('clip.saved', { clip: clip('a') });
+    expect([rows(), remote.haptics]).toEqual([[], ['success']]);
+  });
+
+  test('an unconfirmed save is settled by its own clip alone', async () => {
+    const { computer } = await tapQuickReplay();
+    const old = clip('old', { savedAt: '2020-01-01T00:00:00Z' });
+    await reconnect(computer, [old]);
+    void state.clips.copy('old');
+    await computer.answer('clip.saved', { clip: clip('copy', justNow()) });
+    void state.saves.quickReplay();
+    await computer.answer();
+    await computer.emit('clips', { list: [clip('next', justNow()), old] });
+    await computer.emit('clip.saved', { clip: clip('next') });
+    expect(rows()).toEqual(['unconfirmed']);
+    await reconnect(computer, [clip('lost', justNow())]);
+    expect(rows()).toEqual([]);
+  });
+
+  test('repeated progress, a missing kind and Unix times are understood', async () => {
+    const { computer } = await launchConnected();
+    void state.saves.extendedReplay(120);
+    await computer.answer('ok', true);
+    await computer.emit('clip.saving');
+    await computer.emit('clip.saving');
+    const saved = clip('a', {
+      kind: undefined,
+      state: null,
+      savedAt: 1_800_000_000,
+      thumbnailJpegBase64: 'AA\r\nAA',
+    });
+    await computer.emit('clip.saved', { clip: saved }, 17);
+    expect([rows(), state.pending.controls]).toEqual([[], []]);
+    expect(state.clips.byId.get('a')).toMatchObject({
+      savedAt: '2027-01-15T08:00:00.000Z',
+      thumbnailJpegBase64: 'AAAA',
+    });
+  });
+
+  test('a late refusal and a late deletion still count', async () => {
+    const { computer } = await tapQuickReplay();
+    await computer.run(3500);
+    await computer.answer('error', { message: 'Disk full' });
+    expect(state.saves.saves).toMatchObject([
+      { state: 'failed', reason: 'Disk full' },
+    ]);
+
+    await computer.emit('clips', { list: [clip('a')] });
+    void state.clips.remove('a');
+    await computer.run(3500);
+    await computer.answer();
+    expect(state.clips.ids).toEqual([]);
+  });
+});
+
+test('clips and an unsettled save are there again after the demo', async () => {
+  const { computer } = await tapQuickReplay();
+  await computer.emit('clip.saved', { clip: clip('a'), requestId: null });
+  state.demo.enter();
+  await pass(500);
+  expect([rows(), state.clips.ids]).toEqual([[], []]);
+  await state.demo.exit();
+  expect([rows(), state.clips.ids]).toEqual([['unconfirmed'], ['a']]);
 });

@@ -77,7 +77,8 @@ test('a refused volume goes back, with the reason', async () => {
 test.each([-7, 7])(
   "the timer is right with the computer's clock %i minutes off",
   async skew => {
-    const { computer } = await launchConnected({
+    const { computer } = await launchConnected();
+    await computer.tick({
       recording: true,
       recordingStartedAt: inMinutes(skew - 1),
       now: inMinutes(skew),
@@ -104,7 +105,8 @@ test.each([-7, 7])(
 );
 
 test("otherwise a plain desktop's timer is now minus its start", async () => {
-  await launchConnected({
+  const { computer } = await launchConnected();
+  await computer.tick({
     recording: true,
     recordingStartedAt: inMinutes(-90),
   });

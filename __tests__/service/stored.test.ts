@@ -165,3 +165,50 @@ test('a missing token means pairing again', async () => {
     computer.sockets,
   ]).toEqual([true, ['pc'], []]);
 });
+
+test.each([
+  [
+    'one copy cannot be read',
+    ({ storage }, { getItem }) =>
+      (storage.getItem = key =>
+        key.endsWith('.copy')
+          ? Promise.reject(new Error('busy'))
+          : getItem(key)),
+  ],
+  [
+    'one copy has lost an id',
+    ({ storage }, { getItem }) =>
+      (storage.getItem = async key =>
+        (await getItem(key))?.replace(
+          key.endsWith('.copy') ? '\0' : '"id"',
+          '"?"',
+        )),
+  ],
+])('no pairing is lost when %s', async (_when, damage) => {
+  const { remote } = await launchConnected();
+  await launchScripted({
+    disk: remote.disk,
+    tamper: services => damage(services, { ...services.storage }),
+  });
+  expect(pairedIds()).toEqual(['pc']);
+});
+
+test('secure storage that was locked is read again on coming to the foreground', async () => {
+  const { computer, remote } = await launchScripted({
+    tamper({ secrets }) {
+      const { get } = secrets;
+      secrets.get = () => {
+        secrets.get = get;
+        return Promise.reject(new Error('locked'));
+      };
+    },
+  });
+  expect(computer.sockets).toEqual([]);
+  remote.setForeground(true);
+  await pass(1000);
+  await computer.connect();
+  expect(state.connection).toMatchObject({
+    connection: 'connected',
+    needsPairing: false,
+  });
+});

@@ -1,5 +1,6 @@
 // The whole phone beneath its screens, on stand-ins for the platform.
 import { afterTest } from '@/__tests__/support/cleanup';
+import { diskWith } from '@/__tests__/support/disk';
 import {
   createDiscoveryStandIn,
   createNetworkStandIn,

@@ -48,6 +48,14 @@ export const clip = (id, fields) => ({
   ...fields,
 });
 
+export const record = (fields, txt) => ({
+  instance: 'Study PC',
+  hosts: ['127.0.0.1'],
+  port: 47800,
+  ...fields,
+  txt: { id: 'pc', name: 'Study PC', ver: '2.2.0', ...txt },
+});
+
 beforeEach(() => jest.useFakeTimers());
 afterAll(() => jest.useRealTimers());
 
@@ -56,6 +64,8 @@ export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 /** Launches a phone, paired in clear unless given a disk, whose sockets the test answers. */
 export async function launchScripted({
   disk = diskWith({ id: 'pc' }),
+  // By then discovery's head start is over, and the first socket has been made.
+  afterMs = 600,
   ...options
 } = {}) {
   const sockets = [];
@@ -81,7 +91,7 @@ export async function launchScripted({
     disk,
     createTransport: dial,
   });
-  await pass();
+  await pass(afterMs);
   let status = STATUS;
 
   const computer = {

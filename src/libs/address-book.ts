@@ -1,4 +1,4 @@
-import { hasEndpoint } from '@/src/libs/endpoint';
+import { formatEndpoint, hasEndpoint } from '@/src/libs/endpoint';
 import type { PairedComputer, Sighting } from '@/src/types/computer.type';
 import type { Endpoint } from '@/src/types/platform.type';
 
@@ -6,6 +6,16 @@ const advertisedBy = (
   sightings: Sighting[],
   matches: (sighting: Sighting) => boolean,
 ) => sightings.filter(matches).flatMap(sighting => sighting.endpoints);
+
+/** True of a typed computer that never said its id. */
+const isKnownByAddress = (computer: PairedComputer) =>
+  computer.id === formatEndpoint(computer);
+
+/** Whether a clear token would go to an address that discovery has not vouched for yet. */
+export const isUnchecked = (computer: PairedComputer, sightings: Sighting[]) =>
+  !computer.encrypted &&
+  !isKnownByAddress(computer) &&
+  !sightings.some(({ id }) => id === computer.id);
 
 /** Where a paired computer may be dialled, most promising first. */
 export function dialableEndpoints(
@@ -15,7 +25,10 @@ export function dialableEndpoints(
 ): Endpoint[] {
   const stored = { host: computer.host, port: computer.port };
   const advertised = advertisedBy(sightings, ({ id }) => id === computer.id);
-  const taken = advertisedBy(sightings, ({ id }) => id !== computer.id);
+  const taken = advertisedBy(
+    sightings,
+    ({ id }) => id !== computer.id && !isKnownByAddress(computer),
+  );
   // A clear pairing hands its token to whoever answers, so it goes only where the player agreed.
   const fresh = computer.encrypted ? [...approved, ...advertised] : approved;
   return (

@@ -3,6 +3,8 @@ import type { Clip, ClipKind } from '@/protocol/model.type';
 import { randomId } from '@/protocol/random-id';
 import type { Save } from '@/src/types/save.type';
 
+const CLOCK_SLACK_MS = 5000;
+
 export interface SaveReference {
   requestId?: string | null;
   kind?: ClipKind;
@@ -69,19 +71,15 @@ export function withAnnounced(
   saves: Save[],
   { requestId, kind }: SaveReference,
 ): Save[] {
+  const alike = saves.filter(
+    save => save.state !== 'failed' && fits(save, kind),
+  );
   const known =
-    saves.find(save =>
-      requestId === undefined
-        ? isUnderWay(save) && !save.announced && fits(save, kind)
-        : save.id === requestId,
-    ) ??
-    saves.find(
-      save =>
-        requestId === undefined &&
-        save.state === 'unconfirmed' &&
-        !save.announced &&
-        fits(save, kind),
-    );
+    requestId === undefined
+      ? // It may also be a report of progress on a save that is known already.
+        (alike.find(save => isUnderWay(save) && !save.announced) ??
+        alike.find(save => isUnderWay(save) || !save.announced))
+      : saves.find(save => save.id === requestId);
   return known
     ? amended(saves, known, { state: 'saving', announced: true })
     : [...saves, newSave(requestId ?? undefined, kind, 'saving')];
@@ -115,13 +113,14 @@ export function withListed(
       entry.state === 'saved' &&
       isNew(entry)
     ) {
-      ledger = without(
-        ledger,
-        settledBy(
-          ledger.filter(save => !isUnderWay(save)),
-          entry,
-        ),
+      const older = ledger.filter(
+        save =>
+          Date.parse(save.startedAt) - CLOCK_SLACK_MS <=
+          Date.parse(entry.savedAt),
       );
+      const save = settledBy(older, entry);
+      // A save still under way waits for its `clip.saved`.
+      ledger = save && !isUnderWay(save) ? without(ledger, save) : ledger;
     }
   }
   return ledger;

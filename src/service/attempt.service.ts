@@ -49,7 +49,7 @@ export function startAttempt(
   let over = false;
 
   const limit = (ms: number) =>
-    settled ? ms : Math.min(LONGEST_WAIT_MS, ms * patience);
+    settled && authenticated ? ms : Math.min(LONGEST_WAIT_MS, ms * patience);
 
   const deadline = watchDeadline(
     () => {

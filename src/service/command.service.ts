@@ -65,38 +65,41 @@ export function sendCommand<Type extends CommandType>(
   return { requestId, outcome };
 }
 
-/** Sends a command and tells the player why it failed, if it did. True once it is acknowledged. */
-export async function runCommand<Type extends CommandType>(
-  type: Type,
-  payload: CommandMap[Type],
-  control?: ControlKey,
-): Promise<boolean> {
-  const outcome = await sendCommand(type, payload, control)?.outcome;
+/** Tells the player why a command failed, if it did. True once it is acknowledged. */
+export async function reportOn(command?: PendingCommand): Promise<boolean> {
+  const outcome = await command?.outcome;
   if (outcome && 'message' in outcome) {
     notify('failure', outcome.message);
   }
   return outcome?.state === 'acked';
 }
 
-/** Any message that bears a pending command's id settles that command. */
-export function acknowledge({ id, type, payload }: Envelope): void {
-  const settle = id && inFlight.get(id);
-  if (!settle) {
-    return;
-  }
-  if (
+export const runCommand = <Type extends CommandType>(
+  type: Type,
+  payload: CommandMap[Type],
+  control?: ControlKey,
+) => reportOn(sendCommand(type, payload, control));
+
+export const isInFlight = (requestId: string) => inFlight.has(requestId);
+
+/** The reason, if the message is a refusal. */
+export function refusalIn({ type, payload }: Envelope): string | undefined {
+  const isRefusal =
     payload.ok === false ||
     payload.allowed === false ||
-    /^error$|\.(denied|failed)$/.test(type)
-  ) {
-    const message = accept(
-      sentenceSchema,
-      payload.message ?? payload.reason ?? payload.error,
-    );
-    settle({ state: 'failed', message: message ?? 'The computer refused' });
-  } else {
-    settle({ state: 'acked' });
-  }
+    /^error$|\.(denied|failed)$/.test(type);
+  return isRefusal
+    ? (accept(
+        sentenceSchema,
+        payload.message ?? payload.reason ?? payload.error,
+      ) ?? 'The computer refused')
+    : undefined;
+}
+
+export function acknowledge(requestId: string, refusal?: string): void {
+  inFlight.get(requestId)?.(
+    refusal ? { state: 'failed', message: refusal } : { state: 'acked' },
+  );
 }
 
 export function settleAllCommands(cause: 'lost' | 'left'): void {

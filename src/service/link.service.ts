@@ -23,6 +23,8 @@ let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let backoffMs = FIRST_BACKOFF_MS;
 let patience = 1;
 let paused = true;
+let firstHoldMs = 0;
+let rebuffCount = 0;
 
 function enter(next: LinkState, endpoint?: Endpoint) {
   if (next !== state) {
@@ -59,7 +61,7 @@ function afterAttempt(
   attempt = undefined;
   patience = end.stalled
     ? Math.min(MOST_PATIENCE, patience * 2)
-    : end.settled
+    : end.settled || !endpoint
       ? 1
       : patience;
   if (end.authenticated) {
@@ -73,7 +75,8 @@ function afterAttempt(
   } else {
     backOff();
   }
-  if (end.rebuffed) {
+  // Once may be no more than a drop in mid-handshake.
+  if (end.rebuffed && ++rebuffCount > 1) {
     rebuffs.emit();
   }
 }
@@ -82,6 +85,7 @@ function follow(route: Route, onEnd: (end: AttemptEnd) => void) {
   const started = startAttempt(route, patience, {
     onInbound: inbound.emit,
     onAuthenticated() {
+      rebuffCount = 0;
       backoffMs = FIRST_BACKOFF_MS;
       enter('connected', route.endpoint());
     },
@@ -95,6 +99,11 @@ function tryRoutes(failed: Endpoint[] = []) {
   if (!dialer || paused) {
     return;
   }
+  if (firstHoldMs > 0) {
+    retryTimer = setTimeout(() => tryRoutes(), firstHoldMs);
+    firstHoldMs = 0;
+    return;
+  }
   const route = dialer(failed);
   if (route) {
     follow(route, end => afterAttempt(end, route.endpoint(), failed));
@@ -106,7 +115,7 @@ function tryRoutes(failed: Endpoint[] = []) {
 /** Goes on over the socket of a pairing just allowed, or reconnects if no `status` follows. */
 function takeOver(paired: Route) {
   follow(paired, end =>
-    end.authenticated ? afterAttempt(end, undefined, []) : tryRoutes(),
+    end.authenticated ? afterAttempt(end, paired.endpoint(), []) : tryRoutes(),
   );
   retryTimer = setTimeout(() => attempt?.hurry(), FIRST_BACKOFF_MS);
 }
@@ -120,15 +129,21 @@ function close() {
 export const link = {
   onChange: changes.subscribe,
   onInbound: inbound.subscribe,
-  /** Fires when an encrypted handshake fails. */
+  /** Fires when the encrypted handshake keeps failing. */
   onRebuff: rebuffs.subscribe,
   close,
 
-  open(nextDialer: Dialer, paired?: Route) {
+  /** `holdMs` delays the first try, unless `tryNow` cuts it short. */
+  open(
+    nextDialer: Dialer,
+    { paired, holdMs = 0 }: { paired?: Route; holdMs?: number } = {},
+  ) {
     close();
     dialer = nextDialer;
     backoffMs = FIRST_BACKOFF_MS;
     patience = 1;
+    firstHoldMs = holdMs;
+    rebuffCount = 0;
     enter('connecting');
     if (paired && !paused) {
       takeOver(paired);

@@ -20,7 +20,7 @@ export function watchPresence(): Unsubscribe[] {
   let networkIsKnown = false;
 
   const setBrowsing = runWhile(() =>
-    browse(({ id }) => useConnection.getState().noteSighting(id)),
+    browse(useConnection.getState().noteSighting),
   );
 
   const setAwake = runWhile(() => {
@@ -67,7 +67,9 @@ export function watchPresence(): Unsubscribe[] {
   async function enterForeground() {
     const thisStay = (stay ??= { askedForAccess: false });
     refresh();
-    const granted = await discovery.requestAccess();
+    useConnection.getState().retryCredential();
+    // A check that fails is no refusal, and must not keep the link down.
+    const granted = await discovery.requestAccess().catch(() => true);
     if (stay === thisStay) {
       stay.askedForAccess = true;
       useDiscovery.setState({ accessDenied: !granted });

@@ -1,8 +1,14 @@
 // The one way in: everything that the link reports reaches the stores from here.
-import type { ComputerEvent } from '@/protocol/message.type';
+import type { ComputerEvent, Envelope } from '@/protocol/message.type';
 import type { Unsubscribe } from '@/protocol/transport.type';
-import { acknowledge, settleAllCommands } from '@/src/service/command.service';
+import { isUnderWay } from '@/src/libs/save-ledger';
+import {
+  acknowledge,
+  isInFlight,
+  refusalIn,
+} from '@/src/service/command.service';
 import { cueSaved } from '@/src/service/cue.service';
+import { createHandover } from '@/src/service/handover.service';
 import { link } from '@/src/service/link.service';
 import { notify } from '@/src/service/notice.service';
 import { useAppearance } from '@/src/store/useAppearance';
@@ -11,7 +17,9 @@ import { useConnection } from '@/src/store/useConnection';
 import { useMixer } from '@/src/store/useMixer';
 import { useSaves } from '@/src/store/useSaves';
 import { useStatus } from '@/src/store/useStatus';
-import type { LinkState } from '@/src/types/link.type';
+
+const saveFor = (requestId: string) =>
+  useSaves.getState().saves.find(save => save.id === requestId);
 
 function endPairing() {
   const { computerId, computerName, chooseAnother, forget } =
@@ -30,7 +38,7 @@ function routeEvent({ id, type, payload }: ComputerEvent) {
   const clips = useClips.getState();
   const saves = useSaves.getState();
   // A plain desktop may name the request by the message's id instead.
-  const named = { requestId: saves.saves.find(save => save.id === id)?.id };
+  const named = id && (saveFor(id) || isInFlight(id)) ? { requestId: id } : {};
 
   switch (type) {
     case 'status':
@@ -41,7 +49,7 @@ function routeEvent({ id, type, payload }: ComputerEvent) {
     case 'clips':
       saves.noteList(payload.list, clip => !clips.byId.has(clip.id));
       clips.noteSession(payload.sessionId);
-      return clips.noteList(payload.list);
+      return clips.noteList(payload.list, saves.saves.some(isUnderWay));
     case 'clip.saving':
       return saves.noteSaving({ ...named, ...payload });
     case 'clip.failed':
@@ -49,7 +57,7 @@ function routeEvent({ id, type, payload }: ComputerEvent) {
     case 'clip.saved':
       if (payload.clip.state === 'saved' && clips.noteSaved(payload.clip)) {
         cueSaved(payload.clip);
-        saves.noteSaved({ ...named, ...payload, kind: payload.clip.kind });
+        saves.noteSaved({ ...named, ...payload });
       }
       return;
     case 'clip.removed':
@@ -61,31 +69,33 @@ function routeEvent({ id, type, payload }: ComputerEvent) {
   }
 }
 
-function routeLinkState(state: LinkState) {
-  if (state === 'reconnecting') {
-    settleAllCommands('lost');
-    useSaves.getState().noteLinkLost();
-    useClips.getState().noteLinkLost();
-    useMixer.getState().reset();
-  } else if (state === 'disconnected') {
-    // Nothing of one computer may show under the next.
-    settleAllCommands('left');
-    [useStatus, useClips, useSaves, useMixer].forEach(store =>
-      store.getState().reset(),
-    );
+/** Any message that bears a command's id answers it, however late it comes. */
+function routeAnswer(requestId: string, envelope: Envelope) {
+  const reason = refusalIn(envelope);
+  if (!reason) {
+    useClips.getState().noteAccepted(requestId);
+  } else if (
+    !isInFlight(requestId) &&
+    (saveFor(requestId)?.state ?? 'failed') !== 'failed'
+  ) {
+    useSaves.getState().noteFailed({ requestId, reason });
   }
+  acknowledge(requestId, reason);
 }
 
 export function routeLink(): Unsubscribe[] {
+  const handOver = createHandover();
   return [
     link.onInbound(({ envelope, event }) => {
       if (event) {
         routeEvent(event);
       }
-      acknowledge(envelope);
+      if (envelope.id) {
+        routeAnswer(envelope.id, envelope);
+      }
     }),
     link.onChange(({ state, endpoint }) => {
-      routeLinkState(state);
+      handOver(state);
       useConnection.getState().noteLink(state, endpoint);
     }),
     link.onRebuff(() => useConnection.setState({ needsPairing: true })),

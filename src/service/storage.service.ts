@@ -12,7 +12,7 @@ export const encodeStored = (state: unknown) =>
 
 export function decodeStored<State>(
   schema: Joi.Schema<State>,
-  text: string | null,
+  text?: string | null,
 ): State | undefined {
   try {
     return accept(schema, JSON.parse(text ?? '').state);
@@ -35,21 +35,22 @@ export function persistence<State>(
 
   const storage: PersistStorage<State> = {
     async getItem() {
-      readable = false;
-      const texts = await Promise.all(
-        keys.map(key => platform().storage.getItem(key)),
+      const reads = keys.map(key =>
+        platform()
+          .storage.getItem(key)
+          .catch(() => undefined),
       );
-      readable = true;
+      const texts = await Promise.all(reads);
       if (texts.every(text => text === null)) {
-        await onNeverStored?.();
+        await onNeverStored?.().catch(() => {});
       }
-      for (const text of texts) {
-        const state = decodeStored(schema, text);
-        if (state) {
-          return { state, version: FORMAT_VERSION };
-        }
-      }
-      return null;
+      const states = texts.map(text => decodeStored(schema, text));
+      const state =
+        states.find(
+          (decoded, index) => decoded && encodeStored(decoded) === texts[index],
+        ) ?? states.find(Boolean);
+      readable = state !== undefined || !texts.includes(undefined);
+      return state ? { state, version: FORMAT_VERSION } : null;
     },
 
     async setItem(_name, { state }) {

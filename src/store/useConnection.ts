@@ -1,16 +1,13 @@
 import { create } from 'zustand';
-import { dialableEndpoints, movedEndpoints } from '@/src/libs/address-book';
-import { hasEndpoint } from '@/src/libs/endpoint';
 import { sendCommand } from '@/src/service/command.service';
 import { loadCredential } from '@/src/service/credential.service';
-import { dialPaired } from '@/src/service/dial.service';
 import { link } from '@/src/service/link.service';
+import { startVisit, type Visit } from '@/src/service/visit.service';
 import { findComputer, useComputers } from '@/src/store/useComputers';
-import { useDiscovery } from '@/src/store/useDiscovery';
 import { useSettings } from '@/src/store/useSettings';
 import { offers } from '@/src/store/useStatus';
-import type { Credential } from '@/src/types/computer.type';
-import type { Dialer, LinkState, Route } from '@/src/types/link.type';
+import type { Credential, Sighting } from '@/src/types/computer.type';
+import type { LinkState, Route } from '@/src/types/link.type';
 import type { Endpoint } from '@/src/types/platform.type';
 
 export type Place = 'onboarding' | 'tabs';
@@ -43,7 +40,9 @@ interface ConnectionState {
   forget(computerId: string): Promise<void>;
   answerNewAddress(trusted: boolean): void;
   noteLink(connection: LinkState, endpoint?: Endpoint): void;
-  noteSighting(computerId: string): void;
+  noteSighting(sighting: Sighting): void;
+  /** Secure storage can fail for a while, as it does until an iPhone is unlocked. */
+  retryCredential(): void;
 }
 
 const NO_COMPUTER = {
@@ -55,53 +54,23 @@ const NO_COMPUTER = {
 };
 
 export const useConnection = create<ConnectionState>((set, get) => {
-  /** The player's answers about addresses, for as long as one computer is in use. */
-  let visit = { trusted: [] as Endpoint[], asked: [] as Endpoint[] };
-
-  const dialerFor =
-    (credential: Credential): Dialer =>
-    failed => {
-      const computer = findComputer(get().computerId);
-      const endpoints = computer
-        ? dialableEndpoints(
-            { ...computer, encrypted: credential.encrypted },
-            useDiscovery.getState().sightings,
-            visit.trusted,
-          )
-        : [];
-      const untried = endpoints.filter(
-        endpoint => !hasEndpoint(failed, endpoint),
-      );
-      return untried.length > 0 ? dialPaired(untried, credential) : undefined;
-    };
+  let visit: Visit | undefined;
 
   function leave(place: Place) {
-    visit = { trusted: [], asked: [] };
+    visit = undefined;
     link.close();
     set({ ...NO_COMPUTER, place });
   }
 
   /** Compares what is stored with what discovery shows. */
   function review() {
-    const computer = findComputer(get().computerId);
-    const { sightings } = useDiscovery.getState();
-    if (!computer) {
-      return;
-    }
+    const own = visit?.ownSighting();
     if (get().connection !== 'connected') {
-      return set({
-        newAddresses: movedEndpoints(computer, sightings, visit.asked),
-      });
-    }
-    // Only the record at the address that let us in may rename the computer.
-    const own = sightings.find(
-      ({ id, endpoints }) =>
-        id === computer.id && hasEndpoint(endpoints, computer),
-    );
-    if (own) {
+      set({ newAddresses: visit?.unaskedAddresses() ?? [] });
+    } else if (own) {
       useComputers
         .getState()
-        .amend(computer.id, { name: own.name, desktopVersion: own.version });
+        .amend(own.id, { name: own.name, desktopVersion: own.version });
       set({ computerName: own.name });
     }
   }
@@ -121,7 +90,7 @@ export const useConnection = create<ConnectionState>((set, get) => {
         return leave('onboarding');
       }
       leave(place);
-      const thisVisit = (visit = { trusted: [...typed], asked: [...typed] });
+      const thisVisit = (visit = startVisit(computer, typed));
       useSettings.getState().update({ lastComputerId: computer.id });
       set({ computerId, computerName: computer.name });
 
@@ -136,7 +105,7 @@ export const useConnection = create<ConnectionState>((set, get) => {
       useComputers
         .getState()
         .amend(computerId, { encrypted: credential.encrypted });
-      link.open(dialerFor(credential), paired?.route);
+      thisVisit.open(credential, paired?.route);
       review();
     },
 
@@ -156,13 +125,8 @@ export const useConnection = create<ConnectionState>((set, get) => {
     },
 
     answerNewAddress(trusted) {
-      const { newAddresses } = get();
-      visit.asked.push(...newAddresses);
+      visit?.answer(get().newAddresses, trusted);
       set({ newAddresses: [] });
-      if (trusted) {
-        visit.trusted.unshift(...newAddresses);
-        link.tryNow();
-      }
     },
 
     noteLink(connection, endpoint) {
@@ -185,13 +149,20 @@ export const useConnection = create<ConnectionState>((set, get) => {
       }
     },
 
-    noteSighting(computerId) {
-      if (
-        computerId === get().computerId &&
-        get().connection !== 'disconnected'
-      ) {
-        review();
-        link.tryNow();
+    noteSighting(sighting) {
+      if (get().connection === 'disconnected') {
+        return get().retryCredential();
+      }
+      review();
+      if (get().connection !== 'connected') {
+        visit?.hear(sighting);
+      }
+    },
+
+    retryCredential() {
+      const { connection, needsPairing, computerId, connect } = get();
+      if (connection === 'disconnected' && needsPairing) {
+        void connect(computerId);
       }
     },
   };

@@ -1,6 +1,9 @@
 import { create } from 'zustand';
 import { dialableEndpoints } from '@/src/libs/address-book';
-import { storeCredential } from '@/src/service/credential.service';
+import {
+  loadCredential,
+  storeCredential,
+} from '@/src/service/credential.service';
 import { lookUp } from '@/src/service/lookup.service';
 import {
   requestPairing,
@@ -65,6 +68,14 @@ export const usePairing = create<PairingState>((set, get) => {
     { token, endpoint, route }: PairingGrant,
   ) {
     const credential = { token, encrypted: candidate.encrypted };
+    // The credential outlasts a damaged list of computers, and still rules out a downgrade.
+    if (
+      !candidate.encrypted &&
+      (await loadCredential(candidate.id))?.encrypted
+    ) {
+      stop();
+      return update({ stage: 'unverified' });
+    }
     try {
       await storeCredential(candidate.id, credential);
     } catch {
