@@ -48,6 +48,9 @@ async function main() {
     openPage,
   });
 
+  // One stray failure must not end capture for the evening.
+  process.on('unhandledRejection', error => console.error(error));
+
   // npm passes Ctrl+C on as well, so one press can arrive twice.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     // `atomically` hooks signals to kill the process again, at once on Windows.

@@ -1,3 +1,4 @@
+import { answerInTime } from '@/desktop/answer-in-time';
 import {
   copyFileToClipboard,
   moveToTrash,
@@ -9,6 +10,9 @@ import type { ClipCommands } from '@/desktop/clips/library.type';
 import { moveToFreeName } from '@/desktop/clips/move-file';
 import type { LibraryParts } from '@/desktop/clips/parts.type';
 import type { Trimmer } from '@/desktop/clips/trim.service';
+
+const inTime = (work: () => Promise<unknown>) =>
+  answerInTime(work, () => refusal('still-working'));
 
 export function createCommands(
   { access, catalog }: LibraryParts,
@@ -25,7 +29,7 @@ export function createCommands(
       throw refusal('being-trimmed');
     }
     try {
-      await access.change(id, record => work(record.file));
+      await inTime(() => access.change(id, record => work(record.file)));
     } catch (error) {
       throw explain(error, failure);
     }
@@ -33,7 +37,8 @@ export function createCommands(
 
   return {
     'clip.reveal': async ({ id }) => revealFile(await fileOf(id)),
-    'clip.copy': async ({ id }) => copyFileToClipboard(await fileOf(id)),
+    'clip.copy': ({ id }) =>
+      inTime(async () => copyFileToClipboard(await fileOf(id))),
     'clip.trim': trimmer.start,
 
     'clip.rename': ({ id, title }) =>

@@ -1,3 +1,4 @@
+import { link, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { isEqual, noop } from 'es-toolkit';
 import {
@@ -12,6 +13,8 @@ import type { ReplayWindow } from '@/desktop/clips/library.type';
 import type { WorkingFiles } from '@/desktop/clips/working-files';
 
 const COPY_TIMEOUT_MS = 10 * 60_000;
+/** A few frames, which a stream copy can be out by as well. */
+const EDGE_SLACK_MS = 100;
 
 interface CutOrder {
   /** Must bear a working name, since it is written into ffmpeg's script. */
@@ -46,6 +49,21 @@ function planCut({ source, footage, window }: CutOrder) {
   const args = copyArguments(footage.isHevc, leadMs);
   return { args, script, expectedMs: toMs - fromMs };
 }
+
+/** Whether a cut would only write the same clip out again. */
+const isClipAlready = ({ footage, window }: CutOrder) =>
+  footage.isPlainMp4 &&
+  !footage.isHevc &&
+  window.endOffsetMs <= EDGE_SLACK_MS &&
+  footage.durationMs <= window.seconds * 1000 + EDGE_SLACK_MS;
+
+/** False on a disk without hard links, and the second time: no two clips may be one file. */
+const linkOnce = async (source: string, name: string) =>
+  (await stat(source)).nlink === 1 &&
+  link(source, name).then(
+    () => true,
+    () => false,
+  );
 
 export type Cutter = ReturnType<typeof createCutter>;
 
@@ -103,16 +121,22 @@ export function createCutter(ffmpeg: Ffmpeg, workingFiles: WorkingFiles) {
     return copier;
   }
 
-  function cut(order: CutOrder) {
+  async function cut(order: CutOrder) {
+    const { source, stem } = order;
+    const folder = path.dirname(source);
     const { args, script, expectedMs } = planCut(order);
+    const unfinished = path.join(folder, workingFiles.unfinishedName());
+    if (isClipAlready(order) && (await linkOnce(source, unfinished))) {
+      return finishClip({ unfinished, expectedMs, stem });
+    }
     likelyArguments = args;
-    const copier = takeCopier(path.dirname(order.source));
+    const copier = takeCopier(folder);
     copier.instruct(script);
     return finishClip({
       written: copier.done,
       unfinished: copier.output,
       expectedMs,
-      stem: order.stem,
+      stem,
     });
   }
 

@@ -19,6 +19,8 @@ const REASONS = {
   'ffmpeg-missing': 'Install ffmpeg on your computer first.',
   'encoder-missing':
     "The ffmpeg on your computer can't encode H.264. Install a build with libx264.",
+  'ffmpeg-old': 'The ffmpeg on your computer is too old. Install 5.1 or later.',
+  'still-working': 'Your computer is still working on that.',
   'being-trimmed': 'This clip is being trimmed. Try again when that is done.',
   busy: 'Your computer has too much to do. Try again in a moment.',
   closed: 'ClipPerch was closed on your computer before it could finish.',
@@ -32,6 +34,7 @@ const SYMPTOMS: [RegExp, Cause][] = [
   [/EACCES|EPERM|EBUSY|EROFS|Permission denied|Read-only file/, 'no-access'],
   [/ENOENT|No such file/, 'file-missing'],
   [/Unknown encoder|Unrecognized option '(crf|preset)/, 'encoder-missing'],
+  [/Unrecognized option 'fps_mode/, 'ffmpeg-old'],
   [/Invalid data found/, 'file-unplayable'],
 ];
 

@@ -2,9 +2,10 @@ import { accessSync, constants } from 'node:fs';
 import { access } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { attempt, compact, noop } from 'es-toolkit';
+import { attempt, noop } from 'es-toolkit';
 import { execa } from 'execa';
 import { codeOf, refusal } from '@/desktop/clips/failure';
+import { programFolders } from '@/desktop/clips/program-folders';
 import { createSignal } from '@/protocol/signal';
 
 const LOOK_AGAIN_MS = 2000;
@@ -21,32 +22,17 @@ interface RunOptions {
   timeoutMs?: number;
 }
 
-/** An installer's change to `PATH` doesn't reach a program that is already running. */
-function usualFolders() {
-  const { PATH = '', LOCALAPPDATA, ProgramData } = process.env;
-  const installed =
-    process.platform === 'win32'
-      ? [
-          LOCALAPPDATA && path.join(LOCALAPPDATA, 'Microsoft/WinGet/Links'),
-          ProgramData && path.join(ProgramData, 'chocolatey/bin'),
-          path.join(os.homedir(), 'scoop/shims'),
-        ]
-      : ['/opt/homebrew/bin', '/usr/local/bin', '/opt/local/bin'];
-  return compact([...PATH.split(path.delimiter), ...installed]).filter(folder =>
-    path.isAbsolute(folder),
-  );
-}
-
 const programIn = (folder: string, program: Program) =>
   path.join(folder, process.platform === 'win32' ? `${program}.exe` : program);
 
 export type Ffmpeg = ReturnType<typeof createFfmpeg>;
 
 /** Finds and runs ffmpeg, and the ffprobe beside it. */
-export function createFfmpeg(folders = usualFolders()) {
+export function createFfmpeg(onlyFolders?: string[]) {
+  const folders = () => onlyFolders ?? programFolders();
   const installed = createSignal();
   let lookedAt = performance.now();
-  let home = folders.find(folder => {
+  let home = folders().find(folder => {
     const [error] = attempt(() =>
       accessSync(programIn(folder, 'ffmpeg'), constants.X_OK),
     );
@@ -57,7 +43,7 @@ export function createFfmpeg(folders = usualFolders()) {
     // No second search starts while one is held up by a slow network folder.
     lookedAt = Infinity;
     const found = await Promise.all(
-      folders.map(folder =>
+      folders().map(folder =>
         access(programIn(folder, 'ffmpeg'), constants.X_OK).then(
           () => folder,
           () => undefined,

@@ -3,7 +3,7 @@ import { moveToFreeName } from '@/desktop/clips/move-file';
 import { discard } from '@/desktop/clips/working-files';
 
 interface UnfinishedClip {
-  written: Promise<unknown>;
+  written?: Promise<unknown>;
   unfinished: string;
   expectedMs: number;
   stem: string;

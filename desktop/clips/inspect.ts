@@ -23,6 +23,8 @@ export interface Footage {
   startMs: number;
   durationMs: number;
   isHevc: boolean;
+  /** An MP4 with one index. A fragmented one, which some editors refuse, states no length. */
+  isPlainMp4: boolean;
 }
 
 interface ProbeReport {
@@ -96,6 +98,7 @@ async function probe(ffmpeg: Ffmpeg, file: string): Promise<Footage> {
     startMs: inMs(Number(format?.start_time ?? 0)),
     durationMs,
     isHevc: streams?.[0]?.codec_name === 'hevc',
+    isPlainMp4: false,
   };
 }
 
@@ -103,7 +106,8 @@ async function probe(ffmpeg: Ffmpeg, file: string): Promise<Footage> {
 export function inspectBuffer(ffmpeg: Ffmpeg, file: string): Promise<Footage> {
   return withVideo(file, async (input, video) => {
     const stated = await input.getDurationFromMetadata();
-    if (!stated && (await input.getFormat()) === MATROSKA) {
+    const format = await input.getFormat();
+    if (!stated && format === MATROSKA) {
       throw refusal('file-cut-short');
     }
     const durationMs = inMs(stated || (await input.computeDuration()));
@@ -114,6 +118,7 @@ export function inspectBuffer(ffmpeg: Ffmpeg, file: string): Promise<Footage> {
       startMs: 0,
       durationMs,
       isHevc: (await video.getCodec()) === 'hevc',
+      isPlainMp4: Boolean(stated) && format === MP4,
     };
   }).catch(error => {
     if (error instanceof UnsupportedInputFormatError && ffmpeg.isPresent()) {

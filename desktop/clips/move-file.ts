@@ -6,7 +6,7 @@ import { codeOf } from '@/desktop/clips/failure';
 /** On Windows, a virus scanner holds a new file for a moment. */
 const renamePatiently = (from: string, to: string) =>
   retry(() => rename(from, to), {
-    retries: 8,
+    retries: 20,
     delay: 100,
     shouldRetry: error => ['EPERM', 'EBUSY'].includes(codeOf(error) ?? ''),
   });

@@ -28,6 +28,8 @@ function trimArguments(source: string, output: string, trim: Trim) {
     ...seekArguments(seekMs),
     ...inputArguments(source),
     ...['-vf', `trim=${kept},setpts=PTS-STARTPTS`],
+    // Without this, ffmpeg 7.0 falls back to 25 frames a second after `setpts`.
+    ...['-fps_mode', 'passthrough'],
     ...['-af', `atrim=${kept},asetpts=PTS-${start}/TB`],
     ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '18'],
     ...['-pix_fmt', 'yuv420p', '-c:a', 'aac', '-b:a', '192k'],
