@@ -57,7 +57,7 @@ const isClipAlready = ({ footage, window }: CutOrder) =>
   window.endOffsetMs <= EDGE_SLACK_MS &&
   footage.durationMs <= window.seconds * 1000 + EDGE_SLACK_MS;
 
-/** False on a disk without hard links, and the second time: no two clips may be one file. */
+/** False on a disk without hard links, and the second time, so that two taps get two files. */
 const linkOnce = async (source: string, name: string) =>
   (await stat(source)).nlink === 1 &&
   link(source, name).then(

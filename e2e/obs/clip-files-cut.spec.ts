@@ -2,6 +2,7 @@ import {
   mkdirSync,
   readFileSync,
   rmSync,
+  statSync,
   symlinkSync,
   writeFileSync,
 } from 'node:fs';
@@ -58,6 +59,39 @@ test('asking for more than is held gives what there is', async ({
   await expectTruthful(clip, file);
   expect(await frameNumbers(file)).toEqual(range(600));
 });
+
+for (const [label, recipe, endOffsetMs, isCopied] of [
+  ['a plain MP4 is not written again', {}, 2, false],
+  ['one that ran on after the tap is cut', {}, 1000, true],
+  ['a fragmented MP4 is made plain', { audio: FRAGMENTED }, 0, true],
+  ['HEVC is given its tag', { video: HEVC }, 0, true],
+]) {
+  test(`when the whole buffer is wanted, ${label}`, async ({
+    library,
+    space,
+    film,
+  }) => {
+    const source = await film('Replay.mp4', recipe);
+    const { ino } = statSync(source);
+    const buffer = await library.claim(source);
+    const files = [];
+    while (files.length < 2) {
+      const { clip } = await library.save('quick', ticket =>
+        ticket.cut(buffer, { seconds: 30, endOffsetMs }),
+      );
+      files.push(space.path(`${clip.title}.mp4`));
+      await expectTruthful(clip, files.at(-1));
+    }
+    await buffer.release({ keep: false });
+
+    expect(space.names()).toHaveLength(2);
+    expect(files.map(file => statSync(file).ino !== ino)).toEqual([
+      isCopied,
+      true,
+    ]);
+    expect((await frameNumbers(files[0])).slice(0, 570)).toEqual(range(570));
+  });
+}
 
 test('ten taps on one buffer each get their own window and file', async ({
   library,
