@@ -6,6 +6,10 @@ type InputSettings = Record<string, unknown>;
 const withOwnSound = (settings: InputSettings) =>
   settings.capture_audio ? 'app' : undefined;
 
+/** OBS can't tell a webcam's microphone from a capture card's sound. */
+const camera = (settings: InputSettings) =>
+  settings.enable_audio === false ? undefined : 'mic';
+
 const KINDS: Record<
   string,
   Kind | ((settings: InputSettings) => Kind | undefined)
@@ -13,11 +17,15 @@ const KINDS: Record<
   wasapi_input_capture: 'mic',
   wasapi_output_capture: 'system',
   wasapi_process_output_capture: 'app',
+  dshow_input: camera,
   game_capture: withOwnSound,
   window_capture: withOwnSound,
 
   coreaudio_input_capture: 'mic',
   coreaudio_output_capture: 'system',
+  av_capture_input: camera,
+  'macos-avcapture': camera,
+  'macos-avcapture-fast': camera,
   // For both, type 0 is the whole desktop.
   sck_audio_capture: ({ type }) => (type ? 'app' : 'system'),
   screen_capture: ({ type }) => (type ? 'app' : 'system'),

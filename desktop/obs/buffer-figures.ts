@@ -34,14 +34,26 @@ export function limitsFor(profile: ObsProfile, demand: Demand) {
   };
 }
 
+/** True where no size limit would stop the buffer short of half the computer's memory. */
+export function outgrowsMemory(
+  { buffer, profile }: OutputFacts,
+  demand: Demand,
+) {
+  const fixedRate = (profile.fixedKbps * 1000) / 8 / BYTES_PER_MB;
+  const measuredRate = buffer?.maxMegabytes ? 0 : demand.megabytesPerSecond;
+  const rate = fixedRate || measuredRate || 0;
+  return limitsFor(profile, demand).seconds * rate > COMPUTER_MEMORY_MB / 2;
+}
+
 /** The longest window that a full buffer is sure to hold. */
 function capacitySec(facts: OutputFacts, demand: Demand) {
   const { buffer, hasBuffer, memoryMB, profile } = facts;
-  // While all of OBS is smaller than the size limit, the buffer hasn't met it.
-  const bySize =
-    buffer?.maxMegabytes && memoryMB >= buffer.maxMegabytes
-      ? buffer.maxMegabytes / (demand.megabytesPerSecond ?? busyRate(profile))
-      : Infinity;
+  const sizeLimit = buffer?.maxMegabytes || Infinity;
+  // With no replay to measure yet, assume the worst once OBS is as large as the limit.
+  const rate =
+    demand.megabytesPerSecond ??
+    (memoryMB >= sizeLimit ? busyRate(profile) : 0);
+  const bySize = sizeLimit / rate;
   const limit = Math.min(bySize, buffer?.maxSeconds ?? profile.bufferSeconds);
   const offered = Math.max(demand.keptMinutes * 60, limit - HEADROOM_SEC);
   return hasBuffer

@@ -1,5 +1,6 @@
 import { delay, noop, once } from 'es-toolkit';
 import type { ObsConnection } from '@/desktop/obs/connection.service';
+import { diskProblem } from '@/desktop/obs/diagnosis';
 import type { Outputs } from '@/desktop/obs/outputs.service';
 import { refusal } from '@/desktop/obs/problems';
 import { newTag, playersOwn } from '@/desktop/obs/save-tag';
@@ -27,7 +28,9 @@ export function createBufferWriter(obs: ObsConnection, outputs: Outputs) {
     const { outputName, naming } = runningBuffer();
     const { format, extension } = playersOwn(naming);
     // OBS writes MP4 faster than MKV, and its automatic remuxing makes no copy of one.
-    const asMp4 = tag && outputs.facts().profile.fitsMp4;
+    // But an MP4 that a full disk cuts short doesn't play at all.
+    const facts = outputs.facts();
+    const asMp4 = tag && facts.profile.fitsMp4 && !diskProblem(facts);
     await obs.call('SetOutputSettings', {
       outputName,
       outputSettings: {

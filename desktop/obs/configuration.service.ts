@@ -1,5 +1,9 @@
 import type { ClipLibrary } from '@/desktop/clips/library.type';
-import { limitsFor, type Demand } from '@/desktop/obs/buffer-figures';
+import {
+  limitsFor,
+  outgrowsMemory,
+  type Demand,
+} from '@/desktop/obs/buffer-figures';
 import {
   nullIfDeclined,
   type ObsConnection,
@@ -105,6 +109,7 @@ export function createConfiguration(
       const { buffer, hasBuffer, profile } = outputs.facts();
       const { seconds, megabytes } = limitsFor(profile, demand);
       if (hasBuffer) {
+        refuseOn(outgrowsMemory(outputs.facts(), demand) && 'too-long');
         const output = profileSection(obs, profile.outputSection);
         await withBufferStopped(
           () => output.write({ RecRBTime: seconds, RecRBSize: megabytes }),
@@ -126,7 +131,10 @@ export function createConfiguration(
       await outputs.refresh();
       const { hasBuffer, profile } = outputs.facts();
       const { seconds, megabytes } = limitsFor(profile, demand);
-      refuseOn(!profile.supportsBuffer && 'buffer-unsupported');
+      refuseOn(
+        !profile.supportsBuffer && 'buffer-unsupported',
+        outgrowsMemory(outputs.facts(), demand) && 'too-long',
+      );
       await withBufferStopped(async () => {
         await profileSection(obs, profile.outputSection).write({
           RecRB: true,
@@ -135,7 +143,7 @@ export function createConfiguration(
           ...keyframeSettings(profile),
         });
         if (!hasBuffer) {
-          await reloadProfile(obs, profile.name);
+          await reloadProfile(obs, profile);
         }
       });
       refuseOn(startProblem());

@@ -106,19 +106,31 @@ export async function connect({ port, password }: ObsServer) {
 
   // A request that arrives while OBS swaps its profile or its scenes can crash it.
   let swapped = Promise.resolve();
-  for (const part of ['Profile', 'SceneCollection'] as const) {
-    on(`Current${part}Changing`, () => {
-      swapped = until(`Current${part}Changed`).catch(noop);
-    });
-  }
+  const holdUntil = (event: ObsEvent) => {
+    swapped = until(event).catch(noop);
+  };
+  on('CurrentProfileChanging', () => holdUntil('CurrentProfileChanged'));
+  on('CurrentSceneCollectionChanging', () =>
+    holdUntil('CurrentSceneCollectionChanged'),
+  );
   on('ExitStarted', close);
   socket.once('ConnectionClosed', close);
 
+  const call = <Type extends keyof OBSRequestTypes>(
+    type: Type,
+    data?: OBSRequestTypes[Type],
+  ) =>
+    bounded(async () => {
+      await swapped;
+      if (type === 'CreateProfile') {
+        // From version 31, OBS gives no notice of this swap.
+        holdUntil('CurrentProfileChanged');
+      }
+      return socket.call(type, data);
+    });
+
   return {
-    call: <Type extends keyof OBSRequestTypes>(
-      type: Type,
-      data?: OBSRequestTypes[Type],
-    ) => bounded(() => swapped.then(() => socket.call(type, data))),
+    call,
     on,
     until,
     setMetersOn: (metersOn: boolean) =>

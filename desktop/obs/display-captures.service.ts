@@ -98,3 +98,28 @@ export async function listChoices(
   }
   return null;
 }
+
+/** Makes a capture fit a monitor of any size into the area that it covers now. */
+export async function pinSize(obs: ObsConnection, { item }: Capture) {
+  const { sceneItemTransform } = await obs.call('GetSceneItemTransform', item);
+  if (sceneItemTransform.boundsType !== 'OBS_BOUNDS_NONE') {
+    return;
+  }
+  const read = (field: string) => Math.abs(Number(sceneItemTransform[field]));
+  const width =
+    (read('sourceWidth') - read('cropLeft') - read('cropRight')) *
+    read('scaleX');
+  const height =
+    (read('sourceHeight') - read('cropTop') - read('cropBottom')) *
+    read('scaleY');
+  // A capture that shows nothing yet has no size.
+  const canvas = await obs.call('GetVideoSettings');
+  await obs.call('SetSceneItemTransform', {
+    ...item,
+    sceneItemTransform: {
+      boundsType: 'OBS_BOUNDS_SCALE_INNER',
+      boundsWidth: width >= 1 ? width : canvas.baseWidth,
+      boundsHeight: height >= 1 ? height : canvas.baseHeight,
+    },
+  });
+}

@@ -6,6 +6,7 @@ import {
 import {
   findCaptures,
   listChoices,
+  pinSize,
   type Capture,
 } from '@/desktop/obs/display-captures.service';
 import { coalesce } from '@/desktop/obs/pacing';
@@ -60,6 +61,12 @@ async function monitorPicker(
         throw refusal('one-display');
       }
       if (choice.value !== list.chosen) {
+        if (
+          choice.width !== capture.width ||
+          choice.height !== capture.height
+        ) {
+          await Promise.all(copies.map(copy => pinSize(obs, copy)));
+        }
         await obs.call('SetInputSettings', {
           inputName: capture.inputName,
           inputSettings: { [list.propertyName]: choice.value },

@@ -1,5 +1,7 @@
 import type { AudioSource } from '@/protocol/model.type';
 
+export type Master = 'mic' | 'system';
+
 export type FaderChange = Partial<Pick<AudioSource, 'volume' | 'muted'>>;
 
 /** Rows of the mixer that one program looks after. Volume is linear: 50 is −6 dB. */

@@ -6,6 +6,7 @@ import { stayAttached } from '@/desktop/obs/attachment.service';
 import type { Demand } from '@/desktop/obs/buffer-figures';
 import { checklistOf, type FixId } from '@/desktop/obs/checklist';
 import { createObsCommands } from '@/desktop/obs/commands.service';
+import { openMixerMemory } from '@/desktop/obs/mixer-memory.service';
 import { refuseOn } from '@/desktop/obs/problems';
 import { statusOf, type Situation } from '@/desktop/obs/status';
 import { createStraySaves } from '@/desktop/obs/stray-saves.service';
@@ -34,6 +35,7 @@ export const createObsEngine: EngineFactory = ({ dataDir, settings }) => {
   const lasting = {
     library,
     strays: createStraySaves(library),
+    mixerMemory: openMixerMemory(dataDir),
     openRecording: {},
     onPeaks: (peaks: Peaks) => levelWatchers.forEach(watcher => watcher(peaks)),
   };

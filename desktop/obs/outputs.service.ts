@@ -117,7 +117,10 @@ export async function watchOutputs(obs: ObsConnection) {
   }
 
   obs.on('CurrentProfileChanged', refresh);
-  obs.on('ProfileListChanged', refresh);
+  // This can come in the middle of a swap, when OBS must not be asked anything.
+  obs.on('ProfileListChanged', ({ profiles: allNames }) => {
+    setup &&= { ...setup, profile: { ...setup.profile, allNames } };
+  });
   obs.on('ReplayBufferStateChanged', ({ outputState }) => {
     if (/(STARTED|STOPPED)$/.test(outputState)) {
       void refresh();

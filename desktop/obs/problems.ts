@@ -21,6 +21,8 @@ const MESSAGES = {
   'buffer-unsupported':
     'OBS has no replay buffer with lossless or custom FFmpeg recording. Choose another kind in its Settings → Output.',
   'buffer-short': `OBS keeps less than a whole Quick Replay. ${SET_UP}`,
+  'too-long':
+    "That many minutes would take over half of this computer's memory. Keep fewer, or lower the bit rate in OBS.",
   'buffer-stalled':
     'The replay buffer is getting no footage. Stop and start it in OBS, or restart OBS.',
   'buffer-stopped':

@@ -1,5 +1,5 @@
 import type { ObsConnection } from '@/desktop/obs/connection.service';
-import { profileSection } from '@/desktop/obs/profile.service';
+import { profileSection, type ObsProfile } from '@/desktop/obs/profile.service';
 
 const DETOUR_PROFILE = 'ClipPerch set-up';
 
@@ -15,11 +15,16 @@ const removeDetour = (obs: ObsConnection) =>
 
 /** Returns to the player's profile, also where a crash left OBS on the way. */
 export async function endDetour(obs: ObsConnection) {
-  const { currentProfileName } = await obs.call('GetProfileList');
+  const { currentProfileName, profiles } = await obs.call('GetProfileList');
   if (currentProfileName !== DETOUR_PROFILE) {
     return;
   }
-  const profileName = await profileSection(obs, 'ClipPerch').read('ReturnTo');
+  const noted = await profileSection(obs, 'ClipPerch').read('ReturnTo');
+  const others = profiles.filter(name => name !== DETOUR_PROFILE);
+  const profileName = others.includes(noted) ? noted : others[0];
+  if (!profileName) {
+    return;
+  }
   const goBack = () => obs.call('SetCurrentProfile', { profileName });
   const { obsVersion } = await obs.call('GetVersion');
   await (parseInt(obsVersion, 10) >= REMOVES_INACTIVE_FROM
@@ -28,7 +33,13 @@ export async function endDetour(obs: ObsConnection) {
 }
 
 /** OBS builds a newly enabled replay buffer only on loading the profile: leave it and return. */
-export async function reloadProfile(obs: ObsConnection, profileName: string) {
+export async function reloadProfile(
+  obs: ObsConnection,
+  { name, allNames }: ObsProfile,
+) {
+  const leave = allNames.includes(DETOUR_PROFILE)
+    ? 'SetCurrentProfile'
+    : 'CreateProfile';
   const audio = profileSection(obs, 'Audio');
   const sound = {
     SampleRate: await audio.read('SampleRate'),
@@ -37,9 +48,9 @@ export async function reloadProfile(obs: ObsConnection, profileName: string) {
   await obs.until(
     'CurrentProfileChanged',
     event => event.profileName === DETOUR_PROFILE,
-    () => obs.call('CreateProfile', { profileName: DETOUR_PROFILE }),
+    () => obs.call(leave, { profileName: DETOUR_PROFILE }),
   );
-  await profileSection(obs, 'ClipPerch').write({ ReturnTo: profileName });
+  await profileSection(obs, 'ClipPerch').write({ ReturnTo: name });
   // Between profiles that differ in these, OBS asks to be restarted.
   await audio.write(sound);
   await endDetour(obs);

@@ -69,6 +69,11 @@ export async function readProfile(obs: ObsConnection) {
     fps,
     canSetKeyframes: x264?.text === '',
     fitsMp4: !encoders.some(id => /prores|pcm|flac/i.test(id)),
+    /** 0 unless the bit rate is known to be constant. OBS then ignores the size limit. */
+    fixedKbps:
+      !isAdvanced && (await output.read('RecQuality')) === 'Stream'
+        ? Number(await output.read('VBitrate'))
+        : 0,
     supportsBuffer: isAdvanced
       ? (await output.read('RecType')) !== 'FFmpeg'
       : (await output.read('RecQuality')) !== 'Lossless',

@@ -6,6 +6,7 @@ import {
   type ObsConnection,
 } from '@/desktop/obs/connection.service';
 import { watchDisplays } from '@/desktop/obs/displays.service';
+import type { MixerMemory } from '@/desktop/obs/mixer-memory.service';
 import { openMixer } from '@/desktop/obs/mixer.service';
 import { watchOutputs } from '@/desktop/obs/outputs.service';
 import { pollOnDemand } from '@/desktop/obs/pacing';
@@ -29,6 +30,7 @@ export type Studio = Awaited<ReturnType<typeof openStudio>>;
 interface Lasting {
   library: ClipLibrary;
   strays: StraySaves;
+  mixerMemory: MixerMemory;
   openRecording: OpenRecording;
   onPeaks(peaks: Peaks): void;
 }
@@ -42,7 +44,7 @@ export async function openStudio(obs: ObsConnection, lasting: Lasting) {
   const replays = await openReplays(obs, outputs, lasting);
   const recording = await watchRecording(obs, lasting);
   const displays = await watchDisplays(obs);
-  const mixer = await openMixer(obs, lasting.onPeaks);
+  const mixer = await openMixer(obs, lasting);
   const configuration = createConfiguration(obs, outputs, {
     library,
     recording,

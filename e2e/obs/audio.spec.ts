@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expect, test } from './fixtures';
+import { expect, playerWith, test } from './fixtures';
 import { readTones } from './rig/footage';
 import { eventually } from './rig/processes';
 
@@ -124,4 +124,35 @@ test('levels show a dead microphone, and flow only while asked for', async ({
   await phone.next('status');
   await phone.next('status');
   expect(levelCount()).toBe(count);
+});
+
+test('Mic on brings back only what was live, also after a restart', async ({
+  obs,
+  companion,
+  phone,
+  player,
+}) => {
+  const liveMics = from =>
+    from
+      .status()
+      .audioSources.filter(({ kind, muted }) => kind === 'mic' && !muted)
+      .map(({ name }) => name);
+  const setMuted = async (name, muted) =>
+    player.command('audio.set', {
+      sourceId: (await sourceNamed(phone, name)).id,
+      muted,
+    });
+  await setMuted('Headset', true);
+  await setMuted('Mic/Aux', true);
+  await player.command('audio.mic', { on: true });
+  await expect.poll(() => liveMics(phone)).toEqual(['Mic/Aux']);
+
+  await setMuted('Headset', false);
+  await setMuted('Mic/Aux', true);
+  await player.command('audio.mic', { on: false });
+  await companion.kill();
+  await companion.open();
+  const returned = await companion.connect(phone.token);
+  await playerWith(returned, obs).command('audio.mic', { on: true });
+  await expect.poll(() => liveMics(returned)).toEqual(['Headset']);
 });

@@ -127,3 +127,23 @@ test('profile and buffer length wait until recording and streaming have stopped'
   expect(await keepTwoMinutes()).toBeNull();
   await player.sees({ maxExtendedSec: 120, warnings: [] });
 });
+
+test('a larger monitor is fitted into the picture, not cropped', async ({
+  desk,
+  obs,
+  phone,
+  player,
+}) => {
+  const { id } = await displayNamed(phone, 'Screen Desk');
+  await player.command('display.set', { ids: [id] });
+
+  const { sceneItemTransform } = await obs.client.call(
+    'GetSceneItemTransform',
+    { sceneName: 'Game', sceneItemId: 1 },
+  );
+  expect(sceneItemTransform).toMatchObject({
+    boundsType: 'OBS_BOUNDS_SCALE_INNER',
+    boundsWidth: desk.width,
+    boundsHeight: desk.height,
+  });
+});

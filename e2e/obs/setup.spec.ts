@@ -153,3 +153,38 @@ test('while OBS is out of reach, the warning says why', async ({
   writeFileSync(file, original);
   await player.seesWarnings();
 });
+
+test.describe('after a set-up that was cut short', () => {
+  const detour = { profileName: 'ClipPerch set-up' };
+  const ownProfileOnly = {
+    activeProfileId: 'Gaming',
+    profiles: [{ name: 'Gaming' }],
+  };
+
+  test.use({ obsOptions: { stock: true } });
+  test.beforeEach(async ({ obs, player }) => {
+    await obs.client.call('CreateProfile', detour);
+    await player.sees({ activeProfileId: detour.profileName });
+  });
+
+  test("OBS is brought back to the player's profile", async ({
+    obs,
+    companion,
+    phone,
+  }) => {
+    await companion.kill();
+    await companion.open();
+    await playerWith(await companion.connect(phone.token), obs).sees(
+      ownProfileOnly,
+    );
+  });
+
+  test('the next set-up works, and removes what was left', async ({
+    companion,
+    player,
+  }) => {
+    await player.command('profile.apply', { id: 'Gaming' });
+    expect(await companion.act('fix', { id: 'set-up' })).toBeNull();
+    await player.sees({ ...ownProfileOnly, warnings: [] });
+  });
+});

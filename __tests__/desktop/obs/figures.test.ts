@@ -1,5 +1,10 @@
+import os from 'node:os';
 import fc from 'fast-check';
-import { bufferFigures, limitsFor } from '@/desktop/obs/buffer-figures';
+import {
+  bufferFigures,
+  limitsFor,
+  outgrowsMemory,
+} from '@/desktop/obs/buffer-figures';
 import { checklistOf } from '@/desktop/obs/checklist';
 import { replayProblem } from '@/desktop/obs/diagnosis';
 import { statusOf } from '@/desktop/obs/status';
@@ -46,7 +51,7 @@ test('no figure passes what is left after OBS drops a keyframe', () => {
   );
 });
 
-test('a size limit shortens the promise, but only once OBS can have met it', () => {
+test('a size limit shortens the promise, also before OBS has met it', () => {
   const heavy = { ...demand, megabytesPerSecond: 8 };
   expect(bufferFigures(factsWith({ maxMegabytes: 512 }), heavy)).toMatchObject({
     maxExtendedSec: 59,
@@ -56,7 +61,7 @@ test('a size limit shortens the promise, but only once OBS can have met it', () 
   expect(
     bufferFigures(factsWith({ maxMegabytes: 512 }, { memoryMB: 400 }), heavy),
   ).toMatchObject({
-    maxExtendedSec: 300,
+    maxExtendedSec: 59,
     memUsedMB: 100,
   });
 });
@@ -97,4 +102,19 @@ test('without OBS and ffmpeg, phone and page both say what to install', () => {
     advice,
   );
   expect(checklistOf(situation).map(({ detail }) => detail)).toEqual(advice);
+});
+
+test('only a buffer with no size limit can outgrow half the memory', () => {
+  const megabytesPerSecond = os.totalmem() / 2 ** 20 / 3600;
+  const hour = { ...demand, keptMinutes: 60 };
+  const measured = { ...hour, megabytesPerSecond };
+  const fixed = factsWith(null, {
+    profile: { ...profile, fixedKbps: megabytesPerSecond * 8000 },
+  });
+  expect(outgrowsMemory(fixed, hour)).toBe(true);
+  expect(outgrowsMemory(fixed, demand)).toBe(false);
+  expect(outgrowsMemory(factsWith({}), measured)).toBe(true);
+  expect(outgrowsMemory(factsWith({ maxMegabytes: 512 }), measured)).toBe(
+    false,
+  );
 });

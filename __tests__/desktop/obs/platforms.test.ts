@@ -28,6 +28,9 @@ test('on Windows, monitors are named, sized and chosen by device id', async () =
   const { asked, displays } = await displaysOf('monitor_capture', {
     GetInputDefaultSettings: { defaultInputSettings: { monitor_id: 'DUMMY' } },
     GetInputSettings: { inputSettings: {} },
+    GetSceneItemTransform: {
+      sceneItemTransform: { boundsType: 'OBS_BOUNDS_STRETCH' },
+    },
     GetInputPropertiesListPropertyItems: {
       propertyItems: [
         {
@@ -48,6 +51,7 @@ test('on Windows, monitors are named, sized and chosen by device id', async () =
   expect(activeIds).toEqual([]);
 
   await displays.choose([listed[0].id]);
+  expect(asked).not.toHaveProperty('SetSceneItemTransform');
   expect(asked.SetInputSettings.inputSettings).toEqual({
     monitor_id: 'DISPLAY#1',
   });
@@ -68,6 +72,9 @@ test.each([
   ['wasapi_process_output_capture', {}, 'app'],
   ['game_capture', { capture_audio: true }, 'app'],
   ['game_capture', {}, undefined],
+  ['dshow_input', {}, 'mic'],
+  ['macos-avcapture', {}, 'mic'],
+  ['macos-avcapture', { enable_audio: false }, undefined],
   ['sck_audio_capture', {}, 'system'],
   ['sck_audio_capture', { type: 1 }, 'app'],
 ])('%s with %j is %s to the mixer', (inputKind, settings, kind) => {

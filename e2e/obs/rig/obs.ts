@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
@@ -85,7 +86,10 @@ export async function startObs(desk: Desk, options: ObsOptions = {}) {
     async stop() {
       await obs.kill();
       await disk?.remove();
-      rmSync(home, { recursive: true, force: true, maxRetries: 5 });
+      // A killed program's children may still be writing here.
+      await eventually('its home to go', () =>
+        rm(home, { recursive: true, force: true }).then(() => true),
+      );
     },
   };
   await obs.open();
