@@ -151,7 +151,7 @@ test('a frozen OBS is reported and commands are still answered', async ({
 }) => {
   await obs.untilBuffered(1);
   obs.program().signal('SIGSTOP');
-  await player.isRefused('obs-slow', 'audio.mic', { on: true });
+  await player.isRefused('obs-slow', 'audio.mic', { on: false });
   await player.seesWarnings('obs-silent');
   await player.isRefused('obs-silent', 'replay.save');
 
