@@ -232,11 +232,14 @@ test('of a hundred applications only those near the view are built, and the last
   const computer = await plainDesktop({ audioApps: 100 });
   await app.openPaired(computer);
   await app.goToTab('Audio');
-  await page.getByRole('main').hover();
   const last = group(page, computer.status().audioSources.at(-1)!.name);
 
   await expect(async () => {
-    await page.mouse.wheel(0, 20_000);
+    // Not the wheel: Chromium withholds the list's idle callbacks while input never pauses.
+    await page
+      .getByRole('group')
+      .last()
+      .evaluate(row => row.scrollIntoView());
     await expect(last).toBeInViewport({ timeout: 50 });
   }).toPass({ intervals: [50] });
   await expect.poll(() => page.getByRole('slider').count()).toBeLessThan(30);
