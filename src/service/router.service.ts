@@ -27,10 +27,7 @@ function endPairing() {
   if (computerId) {
     chooseAnother();
     void forget(computerId);
-    notify(
-      'failure',
-      `${computerName} no longer knows this phone. Pair again to use it.`,
-    );
+    notify('failure', `This phone is no longer paired with ${computerName}`);
   }
 }
 

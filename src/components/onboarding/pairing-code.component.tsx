@@ -43,7 +43,7 @@ export function PairingCode({ attempt }: { attempt: PairingAttempt }) {
         <Text variant="secondary" className="text-center">
           {needsConfirmation
             ? `This replaces your pairing with ${candidate.name}. Confirm only if you see these digits there.`
-            : `${candidate.name} should show this code.`}
+            : `Look for this code on ${candidate.name}.`}
         </Text>
       </View>
       <View className="min-h-[84px] items-center justify-center self-stretch rounded-3xl bg-accent-soft short:min-h-16">
