@@ -7,7 +7,7 @@ import {
   slider,
   toasts,
   toggle,
-} from './home/controls';
+} from './support/controls';
 import { watchRenders } from './home/probes';
 import { expect, expectAccessible, test } from './support/fixtures';
 

@@ -1,10 +1,5 @@
-import {
-  button,
-  clipRows,
-  expectToast,
-  field,
-  openNewestClip,
-} from './clip-screens';
+import { clipRows, expectToast, openNewestClip } from './support/clip-screens';
+import { button, field } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 test('a plain desktop reveals and copies a clip, and is offered nothing added', async ({

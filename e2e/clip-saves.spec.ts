@@ -1,12 +1,12 @@
 import { pairTestPhone } from '@/__tests__/support/test-phone';
 import {
-  button,
   clipRows,
   expectToast,
   openClips,
   saveAndOpenClips,
   saveRows,
-} from './clip-screens';
+} from './support/clip-screens';
+import { button } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const SUCCESS = [40];

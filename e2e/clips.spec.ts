@@ -1,4 +1,5 @@
-import { button, clipRows, openClips } from './clip-screens';
+import { clipRows, openClips } from './support/clip-screens';
+import { button } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 test('rows show picture, title, exact length, size and time, newest first', async ({

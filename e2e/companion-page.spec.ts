@@ -6,6 +6,7 @@ import {
 import { requestPairing } from '@/__tests__/support/test-phone';
 import { Refusal } from '@/protocol/computer/refusal';
 import { THEME_PRESETS } from '@/protocol/theme-presets';
+import { button } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const CHECKLIST = [
@@ -27,8 +28,6 @@ const CHECKLIST = [
 ];
 
 let companion;
-const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
 const field = (page, name) =>
   page.getByRole('textbox', { name: new RegExp(`^${name}( ?, in \\w+)?$`) });
 

@@ -6,7 +6,7 @@ import {
   slider,
   toasts,
   toggle,
-} from './home/controls';
+} from './support/controls';
 import { holdLongTimers } from './home/probes';
 import { expect, test } from './support/fixtures';
 

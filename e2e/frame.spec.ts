@@ -1,7 +1,6 @@
 import { THEME_PRESETS } from '@/protocol/theme-presets';
+import { button } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
-
-const button = (page, name) => page.getByRole('button', { name });
 
 test('a render error shows a way back, and the link survives it', async ({
   app,

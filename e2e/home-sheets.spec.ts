@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, group, toasts } from './home/controls';
+import { button, group, toasts } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const choice = (page: Page, name: string) =>

@@ -1,6 +1,6 @@
+import { button } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 
-const button = (page, name) => page.getByRole('button', { name });
 const row = (page, computer) => button(page, new RegExp(`^${computer.name}`));
 const quickReplay = page => button(page, 'Quick Replay');
 const storedText = page => page.evaluate(() => JSON.stringify(localStorage));
@@ -135,7 +135,7 @@ test.describe('when nothing is found', () => {
       timeout: 15_000,
     });
     await expectAccessible(page);
-    await button(page, 'Enter address').click();
+    await button(page, /^Enter address/).click();
 
     await enter(page, '203.0.113.9');
     await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
@@ -159,7 +159,7 @@ test.describe('when nothing is found', () => {
     ];
     await gone.shutDown();
     await app.open();
-    await button(page, 'Enter address').click();
+    await button(page, /^Enter address/).click();
     await enter(page, `127.0.0.1:${gone.port}`);
     await expect(page.getByText('Nothing answered')).toBeVisible();
 
@@ -213,9 +213,7 @@ test('revoking on the computer returns the phone to Discovery', async ({
   const computer = await sampleComputer();
   await app.openPaired(computer);
   computer.revoke();
-  await expect(page.getByTestId('toasts')).toContainText(
-    'no longer knows this phone',
-  );
+  await expect(page.getByTestId('toasts')).toContainText('no longer paired');
   await expect(button(page, 'Try without a computer')).toBeVisible();
 });
 
@@ -244,4 +242,25 @@ test('an unencrypted pairing asks before following its computer to a new address
   );
   await button(question, 'Connect').click();
   await dialled;
+});
+
+test('replacing an encrypted pairing waits for the player to confirm the code', async ({
+  app,
+  page,
+  sampleComputer,
+}) => {
+  const computer = await sampleComputer();
+  await app.openPaired(computer);
+  await page.evaluate(
+    id => localStorage.removeItem(`secret:clipperch.token.${id}`),
+    computer.id,
+  );
+  await page.reload();
+  await button(page, 'Pair again').click();
+  await computer.allow();
+  await expect(page.getByText('Was this the code?')).toBeVisible();
+  expect(await storedText(page)).not.toContain('secret:');
+  await expectAccessible(page);
+  await button(page, 'My computer shows this code').click();
+  await expect(quickReplay(page)).toBeEnabled();
 });

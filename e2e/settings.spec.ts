@@ -1,7 +1,5 @@
+import { button, toggle } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
-
-const button = (page, name) => page.getByRole('button', { name });
-const toggle = (page, name) => page.getByRole('switch', { name });
 
 test('haptics and the default window are kept, and take effect', async ({
   app,
@@ -12,10 +10,12 @@ test('haptics and the default window are kept, and take effect', async ({
   await app.goToTab('Settings');
   await expectAccessible(page);
   await toggle(page, 'Haptics').click();
-  await button(page, 'Default extended window').click();
+  await button(page, /^Default extended window/).click();
   await expectAccessible(page);
   await page.getByRole('radio', { name: '10 min' }).click();
-  await expect(button(page, 'Default extended window')).toContainText('10 min');
+  await expect(button(page, /^Default extended window/)).toContainText(
+    '10 min',
+  );
 
   await page.reload();
   await button(page, 'Quick Replay').click();
@@ -28,7 +28,7 @@ test('haptics and the default window are kept, and take effect', async ({
 test('About says what is collected', async ({ app, page }) => {
   await app.openDemo();
   await app.goToTab('Settings');
-  await button(page, 'About').click();
+  await button(page, /^About/).click();
   await expect(
     page.getByText('local network only, no data collected'),
   ).toBeVisible();
@@ -45,9 +45,9 @@ test('tapping a paired computer switches to it, with its own clips', async ({
   const second = await plainDesktop({ autoApprove: true });
   await app.openPaired(first);
   await app.goToTab('Settings');
-  await button(page, 'Pair a computer').click();
+  await button(page, /^Pair a computer/).click();
   await app.announce(second);
-  await button(page, second.name).click();
+  await button(page, new RegExp(`^${second.name}`)).click();
   await app.goToTab('Clips');
   await expect(page.getByText('No clips yet this session')).toBeVisible();
 

@@ -1,12 +1,11 @@
 import {
-  button,
   clipRows,
   expectToast,
-  field,
   openNewestClip,
   saveAndOpenClips,
   saveRows,
-} from './clip-screens';
+} from './support/clip-screens';
+import { button, field } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const CLIP = { title: 'Ace', durationMs: 30_000 };

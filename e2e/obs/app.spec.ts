@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import { mergeTests } from '@playwright/test';
 import { formatLength } from '@/src/libs/duration';
 import { formatSize } from '@/src/libs/file-size';
-import { clipRows } from '../clip-screens';
+import { clipRows } from '../support/clip-screens';
 import { test as browserTest } from '../support/fixtures';
 import { expect, test as obsTest } from './fixtures';
 import { probe, readSpan } from './rig/footage';

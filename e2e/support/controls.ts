@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
 const byRole =
-  (role: Parameters<Page['getByRole']>[0]) => (page: Page, name: string) =>
+  (role: Parameters<Page['getByRole']>[0]) =>
+  (page: Page, name: string | RegExp) =>
     page.getByRole(role, { name, exact: true });
 
 export const button = byRole('button');
+export const field = byRole('textbox');
 export const toggle = byRole('switch');
 export const meter = byRole('progressbar');
 export const group = byRole('group');

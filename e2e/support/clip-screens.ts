@@ -1,11 +1,5 @@
 import { expect } from '@playwright/test';
 
-export const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
-
-export const field = (scope, name) =>
-  scope.getByRole('textbox', { name, exact: true });
-
 export const clipRows = page => page.getByTestId('clip-row');
 
 export const saveRows = page =>
