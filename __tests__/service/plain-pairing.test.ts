@@ -11,7 +11,7 @@ async function startPairing(options) {
   return rig;
 }
 
-test("sends exactly the spec's message, and reconnects with auth if no status follows", async () => {
+test('sends exactly the base message, and reconnects with auth if no status follows', async () => {
   const { computer, remote } = await startPairing();
   expect(computer.sockets[0].sent).toEqual([
     {
