@@ -1,13 +1,9 @@
-import { TimeoutError, withTimeout } from 'es-toolkit';
+import { answerInTime } from '@/desktop/answer-in-time';
 import type { ClipCommands } from '@/desktop/clips/library.type';
 import { folderProblem, replayProblem } from '@/desktop/obs/diagnosis';
 import { refusal, refuseOn } from '@/desktop/obs/problems';
 import type { Studio } from '@/desktop/obs/studio.service';
 import type { EngineCommands } from '@/protocol/computer/engine.type';
-import { TIMINGS } from '@/protocol/limits';
-
-/** Leaves the answer time to cross the Wi-Fi. */
-const ANSWER_WITHIN_MS = TIMINGS.acknowledgeMs - 300;
 
 /** The phone's commands that OBS carries out. `requireStudio` refuses while OBS is away. */
 export function createObsCommands(
@@ -17,9 +13,10 @@ export function createObsCommands(
   async function inTime(work: (studio: Studio) => Promise<unknown>) {
     const studio = requireStudio();
     refuseOn(studio.facts().isSilent && 'obs-silent');
-    await withTimeout(() => work(studio), ANSWER_WITHIN_MS).catch(error => {
-      throw error instanceof TimeoutError ? refusal('obs-slow') : error;
-    });
+    await answerInTime(
+      () => work(studio),
+      () => refusal('obs-slow'),
+    );
   }
 
   return {
