@@ -29,8 +29,9 @@ async function buildBundle(platform: PhonePlatform, autolinking: Autolinking) {
   await rm(folder, { recursive: true, force: true });
   await mkdir(folder, { recursive: true });
 
+  // As Gradle and Xcode do: Metro shares one cache between checkouts and Babel settings.
   await run`react-native bundle --platform ${platform} --entry-file index.js
-    --dev false --minify false --bundle-output ${script}
+    --dev false --minify false --reset-cache --bundle-output ${script}
     --sourcemap-output ${sourceMap} --assets-dest ${folder}`;
 
   const { sources } = JSON.parse(await readFile(sourceMap, 'utf8')) as {
