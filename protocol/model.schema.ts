@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import Joi from 'joi';
 import { LIMITS } from '@/protocol/limits';
 import type { Clip, ComputerInfo, Status, Theme } from '@/protocol/model.type';
@@ -65,7 +66,7 @@ export const millisecondsSchema = amountSchema(MONTH_SEC * 1000).custom(
 );
 
 export const clampVolume = (volume: number) =>
-  Math.min(100, Math.max(0, Math.round(volume)));
+  clamp(Math.round(volume), 0, 100);
 export const volumeSchema = Joi.number().strict().custom(clampVolume);
 
 /** A list in which a bad or repeated entry costs that entry only. */

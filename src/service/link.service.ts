@@ -59,11 +59,11 @@ function afterAttempt(
   failed: Endpoint[],
 ) {
   attempt = undefined;
-  patience = end.stalled
-    ? Math.min(MOST_PATIENCE, patience * 2)
-    : end.settled || !endpoint
-      ? 1
-      : patience;
+  if (end.stalled) {
+    patience = Math.min(MOST_PATIENCE, patience * 2);
+  } else if (end.settled || !endpoint) {
+    patience = 1;
+  }
   if (end.authenticated) {
     backOff();
     enter('reconnecting');

@@ -69,12 +69,10 @@ function routeEvent({ id, type, payload }: ComputerEvent) {
 /** Any message that bears a command's id answers it, however late it comes. */
 function routeAnswer(requestId: string, envelope: Envelope) {
   const reason = refusalIn(envelope);
+  const save = saveFor(requestId);
   if (!reason) {
     useClips.getState().noteAccepted(requestId);
-  } else if (
-    !isInFlight(requestId) &&
-    (saveFor(requestId)?.state ?? 'failed') !== 'failed'
-  ) {
+  } else if (!isInFlight(requestId) && save && save.state !== 'failed') {
     useSaves.getState().noteFailed({ requestId, reason });
   }
   acknowledge(requestId, reason);
